@@ -30,7 +30,7 @@ const zones = [
     Object.entries(layers).map(([layer, allowed]) => ({
       target: `./${side}/${layer}`,
       from: `./${side}`,
-      except: [layer, 'utils', 'config', 'node_modules', ...allowed].map((folder) => `./${folder}`),
+      except: [...new Set([layer, 'utils', 'config', 'node_modules', ...allowed])].map((folder) => `./${folder}`),
     })),
   ),
   { target: './valueobjects', from: ['./backend', './frontend'] },
