@@ -1,0 +1,49 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { fetchPage, matches, newestFirst } from '../offline/history.js';
+import { engine } from './engine';
+import { useEngine, useEngineParts } from './useEngine';
+import { useRecords } from './useRecords';
+
+const START = { ids: [], next: undefined, more: true, loading: true, offline: false, error: null };
+
+/**
+ * A list that reaches beyond the working set: the cache and the pages fetched so far, newest first, with queued
+ * writes laid over both. The first page is fetched at once, and `loadMore` fetches the next.
+ * @param {object} [filters] as the API takes them: a parent such as `planting_id`, `status`, `from`, `to`
+ * @returns {{ records: object[], loadMore: () => void, loading: boolean, more: boolean, offline: boolean,
+ *   error: Error|null }}
+ */
+export function useHistory(resource, filters = {}) {
+  const query = JSON.stringify(filters);
+  const key = resource + query;
+  const [saved, setSaved] = useState(null);
+  const { ids, next, more, loading, offline, error } = saved?.key === key ? saved : START;
+  const online = useEngine((user) => user?.sync.online ?? false);
+
+  // A page is wanted whenever `loading` is set, or the last one failed and the connection is back.
+  const wanted = loading || (offline && online);
+  useEffect(() => {
+    if (!wanted || !engine.user) return undefined;
+    let current = true;
+    const settle = (outcome) => current && setSaved({ ...START, key, ids, next, loading: false, ...outcome });
+    fetchPage(engine.user, resource, JSON.parse(query), next).then(
+      (page) => settle({ ids: [...ids, ...page.ids], next: page.next, more: page.next !== null }),
+      (failure) => settle(failure.offline ? { offline: true } : { error: failure, more: false }),
+    );
+    return () => (current = false);
+  }, [wanted, loading, key, resource, query, ids, next]);
+
+  const cached = useRecords(resource);
+  const fetched = useEngineParts((user) => ids.map((id) => user?.store.view.get(resource, id)));
+  const records = useMemo(() => {
+    const given = JSON.parse(query);
+    const byId = new Map([...fetched.filter(Boolean), ...cached].map((row) => [row.id, row]));
+    return [...byId.values()].filter((row) => matches(resource, given, row)).sort(newestFirst(resource));
+  }, [cached, fetched, resource, query]);
+
+  const loadMore = useCallback(
+    () => setSaved((last) => (last?.key === key && last.more && !last.loading ? { ...last, loading: true } : last)),
+    [key],
+  );
+  return { records, loadMore, loading, more, offline, error };
+}

@@ -1,0 +1,67 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { REPORTS } from '../../valueobjects/index.js';
+import { engine } from './engine';
+import { useEngine, useEngineParts } from './useEngine';
+
+/** On a busy farm the data changes with every sync, and each answer costs the farm money. */
+const REFRESH_AT_MOST_EVERY_MS = 15_000;
+const NO_ROWS = [];
+
+/**
+ * A report from the server. Offline it gives the last answer to the same question, with its time in `at`; without one,
+ * `rows` is empty and `totals` and `at` are null. It holds no queued writes, and refreshes when its data has changed
+ * while its screen is in front. With `params` null nothing is asked.
+ * @returns {{ rows: object[], totals: object|null, at: string|null, loading: boolean, offline: boolean,
+ *   error: Error|null, csv: () => Promise<string> }}
+ */
+export function useReport(name, params) {
+  const query = params ? JSON.stringify(params) : null;
+  const key = query && name + query;
+  const [saved, setSaved] = useState(null);
+  const state = saved?.key === key ? saved : null;
+  const focused = useIsFocused();
+  const online = useEngine((user) => user?.sync.online ?? false);
+  const sources = useEngineParts((user) => REPORTS[name].sources.map((resource) => user?.store.cache.tables[resource]));
+  const asked = useRef({});
+
+  useEffect(() => {
+    const { reports } = engine.user ?? {};
+    const last = asked.current;
+    if (!focused) last.at = 0;
+    if (!key || !reports || !focused) return undefined;
+    if (last.key === key && last.sources === sources && last.online === online) return undefined;
+
+    const ask = async () => {
+      const turn = (asked.current = { key, sources, online, at: Date.now() });
+      const show = (change) =>
+        asked.current === turn && setSaved((shown) => ({ ...(shown?.key === key && shown), key, ...change }));
+      const given = JSON.parse(query);
+      if (last.key !== key) show({ answer: await reports.last(name, given), loading: true });
+      await reports.fetch(name, given).then(
+        (answer) => show({ answer, loading: false, failure: null }),
+        async (failure) => {
+          const answer = failure.offline && (await reports.last(name, given));
+          show({ ...(answer && { answer }), loading: false, failure });
+        },
+      );
+    };
+    const dueIn = last.key === key && last.online === online ? last.at + REFRESH_AT_MOST_EVERY_MS - Date.now() : 0;
+    const timer = setTimeout(ask, Math.min(REFRESH_AT_MOST_EVERY_MS, Math.max(0, dueIn)));
+    return () => clearTimeout(timer);
+  }, [key, name, query, sources, online, focused]);
+
+  const csv = useCallback(() => engine.user.api.csv(name, JSON.parse(query)), [name, query]);
+  const { rows = NO_ROWS, totals = null, at = null } = state?.answer ?? {};
+  const failure = state?.failure ?? null;
+  const offline = Boolean(failure?.offline);
+  return {
+    rows,
+    totals,
+    at,
+    loading: Boolean(key) && (state?.loading ?? true),
+    offline,
+    error: offline ? null : failure,
+    csv,
+  };
+}

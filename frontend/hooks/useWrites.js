@@ -1,0 +1,36 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { attachPhoto, saveWrites } from '../offline/writes.js';
+import { engine } from './engine';
+
+/**
+ * Saves on the tablet and sends. Each call resolves `{ record, pending, warnings }` or throws a Refusal, in which case
+ * nothing is left queued. Online it waits up to 3 s for the server's answer; `{ wait: false }` skips that, and a later
+ * refusal goes to Needs attention. `{ seenAt }` is the record's `updated_at` when the form was opened.
+ *
+ * `several([{ resource, action, id?, input? }], options)` checks and queues all or none, and resolves an array. An
+ * `action` is `create`, `update`, `delete` or an action's name; a thrown Refusal has the `index` of its write. If the
+ * server stores some and refuses others, it resolves: the refused ones carry `refusal` and wait under Needs attention.
+ *
+ * `newId()` gives an id ahead, for a write that refers to another in the same call.
+ */
+export function useWrites() {
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => (mounted.current = false);
+  }, []);
+
+  return useMemo(() => {
+    const several = (writes, { wait } = {}) => saveWrites(engine.user, writes, { wait, isOpen: () => mounted.current });
+    const one = async (write, { seenAt, wait } = {}) => (await several([{ ...write, seenAt }], { wait }))[0];
+    return {
+      create: (resource, input, options) => one({ resource, action: 'create', input }, options),
+      update: (resource, id, input, options) => one({ resource, action: 'update', id, input }, options),
+      remove: (resource, id, options) => one({ resource, action: 'delete', id }, options),
+      act: (resource, id, action, input, options) => one({ resource, action, id, input }, options),
+      several,
+      attachPhoto: (observationId, uri) => attachPhoto(engine.user, observationId, uri),
+      newId: engine.newId,
+    };
+  }, []);
+}

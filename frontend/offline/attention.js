@@ -1,0 +1,104 @@
+// What a user can do about the entries that the server refused.
+import { firstOpenBatch, groupBy, Refusal, RESOURCES, sessionId } from '../../valueobjects/index.js';
+import { draftEntry } from './drafts.js';
+import { layWrite } from './effects.js';
+
+const SESSIONS = 'grading-sessions';
+
+/** A new count or reject for a closed session. A correction of a stored row cannot move, or it would count twice. */
+export const isLateRow = ({ state, action, error }) =>
+  state === 'refused' && action === 'create' && error.code === 'session_closed';
+
+const refusedAmong = (store, ids) => store.entries.filter(({ id, state }) => state === 'refused' && ids.includes(id));
+
+const heldOnSameRecord = (store, entry) =>
+  store.entries.filter(({ id, record_id }) => record_id === entry.record_id && entry.holds.includes(id));
+
+const waitingAgain = ({ error, holds, ...entry }) => ({ ...entry, state: 'waiting' });
+
+/** What the user entered. */
+export const inputOf = ({ body: { updated_at, seen_at, ...input } }) => input;
+
+async function resolve({ store, sync }, work) {
+  const result = await store.change(work);
+  sync.soon();
+  return result;
+}
+
+/** Sends entries again as they are. */
+export const retry = (user, ids) =>
+  resolve(user, () => user.store.save(refusedAmong(user.store, ids).map(waitingAgain)));
+
+/** Forgets entries. Changes to a record that was never stored go with it; whatever else they held is sent. */
+export const discard = (user, ids) =>
+  resolve(user, () => {
+    const { store } = user;
+    const withChanges = (entry) => [entry, ...(entry.action === 'create' ? heldOnSameRecord(store, entry) : [])];
+    return store.drop(refusedAmong(store, ids).flatMap(withChanges));
+  });
+
+/**
+ * A new write in a refused one's place, and for the same record, so that it can never be stored beside it. A new
+ * record keeps the time at which it was entered; any other write is made now, and so wins over earlier changes.
+ */
+function amended({ store, clock }, draft, entry, input) {
+  const { id, seq, resource, action, record_id, base, body, error } = entry;
+  const at = action === 'create' && body.updated_at < clock.instant() ? body.updated_at : clock.instant();
+  const write = { resource, action, id: record_id, input, base: error.current ?? base };
+  const replacement = { ...draftEntry(store, draft, write, at), id, seq };
+  // The held writes were made on top of this one, and must not lose to its newer time.
+  const followers = heldOnSameRecord(store, entry).map((held) => {
+    const seen_at = draft.get(resource, record_id)?.updated_at;
+    try {
+      layWrite(draft, held, store.context);
+    } catch (refusal) {
+      if (!(refusal instanceof Refusal)) throw refusal;
+    }
+    return { ...held, body: { ...held.body, seen_at } };
+  });
+  return [...followers, replacement];
+}
+
+/** Sends an entry again with corrected input, or without any, applies a stale edit once more. */
+export const fix = (user, id, changes = {}) =>
+  resolve(user, () => {
+    const draft = user.store.view.draft();
+    const entries = refusedAmong(user.store, [id]);
+    return user.store.save(entries.flatMap((entry) => amended(user, draft, entry, { ...inputOf(entry), ...changes })));
+  });
+
+/** The sessions of a late row's farm and day. Those of an earlier week have left the cache, so the server is asked. */
+async function sessionsBeside({ store, api, clock }, id) {
+  const session = store.view.get(SESSIONS, id) ?? (await api.get(`/${SESSIONS}/${id}`));
+  const { farm_id, date } = session;
+  const sameDay = (other) => other.farm_id === farm_id && other.date === date;
+  const cached = RESOURCES[SESSIONS].keptUntil({ status: 'closed', date }) > clock.instant().slice(0, 10);
+  const older = cached ? [] : (await api.list(SESSIONS, { from: date, to: date })).data;
+  return { farm_id, date, sessions: () => [...older, ...store.view.rows(SESSIONS)].filter(sameDay) };
+}
+
+/**
+ * Moves late rows to the first batch of their date that is not closed, and opens that batch if need be.
+ * @returns {Promise<string[]>} the ids of the sessions that took them
+ */
+export async function moveToOpenBatch(user, ids) {
+  const { store, clock } = user;
+  const lateRows = () => refusedAmong(store, ids).filter(isLateRow);
+  const targets = [];
+  for (const closedId of groupBy(lateRows(), ({ body }) => body.session_id).keys()) {
+    const { farm_id, date, sessions } = await sessionsBeside(user, closedId);
+    await resolve(user, async () => {
+      const rows = lateRows().filter(({ body }) => body.session_id === closedId);
+      if (rows.length === 0) return;
+      const draft = store.view.draft();
+      const input = { farm_id, date, batch: firstOpenBatch(sessions()) };
+      const session_id = sessionId(input);
+      // Opening a batch that exists changes nothing, and this way it is sure to be sent before the rows.
+      const opening = draftEntry(store, draft, { resource: SESSIONS, action: 'create', input }, clock.instant());
+      const moved = rows.flatMap((row) => amended(user, draft, row, { ...inputOf(row), session_id }));
+      await store.save([{ ...opening, seq: rows[0].seq - 0.5 }, ...moved]);
+      targets.push(session_id);
+    });
+  }
+  return targets;
+}

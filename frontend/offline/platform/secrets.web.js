@@ -1,0 +1,6 @@
+/** Browsers have no keychain. */
+export const secrets = {
+  get: async (key) => localStorage.getItem(key),
+  set: async (key, value) => localStorage.setItem(key, value),
+  remove: async (key) => localStorage.removeItem(key),
+};
