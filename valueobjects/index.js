@@ -2,7 +2,7 @@ export * from './catalogue.js';
 export * from './core/calendar.js';
 export * from './core/collections.js';
 export * as fields from './core/fields.js';
-export { parseInput, referencesIn } from './core/fields.js';
+export { parseInput, referencesIn, withFallbacks } from './core/fields.js';
 export * from './core/numbers.js';
 export * from './core/refusal.js';
 export { FOR_EVER, ROLES } from './core/resource.js';

@@ -32,10 +32,10 @@ export function parseWrite(resource, verb, body) {
   return Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined));
 }
 
-/** Whether a write loses to a newer change of its record. */
-export function isStale(resource, verb, current, { at, seenAt }) {
+/** Whether a write loses to a newer change of its record. One without a time is being made now, and never does. */
+export function isStale(resource, verb, current, { updated_at, seen_at }) {
   const newerWins = verb === 'update' || verb === 'delete' || resource.actions[verb]?.newerWins;
-  return Boolean(newerWins) && at < current.updated_at && seenAt !== current.updated_at;
+  return Boolean(newerWins && updated_at) && updated_at < current.updated_at && seen_at !== current.updated_at;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dayIn, latestOf, plusDays, plusHours } from '../core/calendar.js';
+import { groupBy } from '../core/collections.js';
 import * as f from '../core/fields.js';
 import { product, sumOf } from '../core/numbers.js';
 import { invalid, wrongStatus } from '../core/refusal.js';
@@ -125,7 +126,7 @@ export const barsEntry = ({ block_ids, no_entry_until }, blockId, now) =>
  * What each block got of each product: shared by area, or evenly when a block has no area on record. Quantities keep
  * nine decimals, to be rounded once they are summed.
  */
-export function usePerBlock({ block_ids, lines }, blockOf) {
+export function sharesPerBlock({ block_ids, lines }, blockOf) {
   const areas = block_ids.map((id) => blockOf(id)?.area_m2);
   const weights = areas.every(Boolean) ? areas : areas.map(() => 1);
   const whole = sumOf(weights);
@@ -136,3 +137,14 @@ export function usePerBlock({ block_ids, lines }, blockOf) {
 
 /** A season is the calendar year. */
 export const seasonOf = (day) => ({ from: `${day.slice(0, 4)}-01-01`, to: `${day.slice(0, 4)}-12-31` });
+
+/** @returns {(itemId: string, blockId: string) => number} how much of a product some applications gave a block */
+export function seasonUse(recorded, blockOf) {
+  const shares = groupBy(
+    recorded.flatMap((application) => sharesPerBlock(application, blockOf)),
+    ({ line, block_id }) => line.item_id + block_id,
+  );
+  return (itemId, blockId) => roundedUse(sumOf(shares.get(itemId + blockId) ?? [], ({ qty }) => qty));
+}
+
+export const roundedUse = (qty) => product(qty, 1, 3);

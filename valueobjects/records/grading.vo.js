@@ -1,6 +1,5 @@
 import { v5 as uuidV5 } from 'uuid';
 import * as f from '../core/fields.js';
-import { minus, product } from '../core/numbers.js';
 import { Refusal } from '../core/refusal.js';
 import { defineResource, FOR_EVER, forThreeDays } from '../core/resource.js';
 
@@ -11,8 +10,10 @@ export const sessionId = ({ farm_id, date, batch }) => uuidV5(`${date}/${batch}`
 
 export function gradingFigures(graded, rejected) {
   const counted = graded + rejected;
-  const reject_pct = counted ? product(rejected, 100, 1, counted) : 0;
-  return { graded, rejected, grade_out_pct: counted ? minus(100, reject_pct) : 0, reject_pct };
+  if (!counted) return { graded, rejected, grade_out_pct: 0, reject_pct: 0 };
+  // Tenths of a per cent, rounded half up in whole numbers: a year's report needs 20,000 of these.
+  const tenths = Math.floor((2000 * rejected + counted) / (2 * counted));
+  return { graded, rejected, grade_out_pct: (1000 - tenths) / 10, reject_pct: tenths / 10 };
 }
 
 export const ungraded = ({ harvested, graded, rejected }) => harvested - graded - rejected;
@@ -42,6 +43,7 @@ export function firstOpenBatch(sessionsOfDay) {
 export const gradingSessions = defineResource('grading-sessions', {
   writers: ['grader'],
   verbs: ['create'],
+  statuses: ['open', 'closed'],
   date: 'date',
   notice: true,
   fields: { farm_id: f.ref('farms'), date: f.factDate(), batch: f.optional(f.whole(1, 1000), 1) },
