@@ -1,0 +1,47 @@
+import { DataTypes } from 'sequelize';
+import { MIGRATIONS } from '../../migrations/index.js';
+import { isSqlite, select, sequelize } from './connection.js';
+
+const APPLIED = 'schema_migrations';
+
+/** The names of the migrations that this database has had. It only reads. */
+async function appliedMigrations() {
+  if (!(await sequelize.getQueryInterface().tableExists(APPLIED))) return [];
+  return (await select(`SELECT name FROM ${APPLIED}`)).map(({ name }) => name);
+}
+
+/** Processes that start together on one MySQL database take turns. The transaction only pins one connection. */
+function oneAtATime(work) {
+  if (isSqlite()) return work();
+  return sequelize.transaction(async (transaction) => {
+    const [{ locked }] = await select('SELECT GET_LOCK(MD5(DATABASE()), 600) AS locked', { transaction });
+    if (!locked) throw new Error('Another process is still migrating this database.');
+    try {
+      return await work();
+    } finally {
+      await select('SELECT RELEASE_LOCK(MD5(DATABASE()))', { transaction });
+    }
+  });
+}
+
+/** @param {{ beforeUpgrade?: () => Promise<void> }} [hooks] called before a database that holds data is changed */
+export function migrate({ beforeUpgrade } = {}) {
+  return oneAtATime(async () => {
+    const applied = await appliedMigrations();
+    if (applied.some((name) => !Object.hasOwn(MIGRATIONS, name))) {
+      throw new Error('This database was written by a newer Flower Farm. Upgrade the program; nothing was changed.');
+    }
+    const pending = Object.entries(MIGRATIONS).filter(([name]) => !applied.includes(name));
+    if (!pending.length) return;
+    if (applied.length) await beforeUpgrade?.();
+
+    const queryInterface = sequelize.getQueryInterface();
+    await queryInterface.createTable(APPLIED, { name: { type: DataTypes.STRING(100), primaryKey: true } });
+    for (const [name, up] of pending) {
+      await sequelize.transaction(async (transaction) => {
+        await up(queryInterface, transaction);
+        await queryInterface.bulkInsert(APPLIED, [{ name }], { transaction });
+      });
+    }
+  });
+}
