@@ -1,0 +1,32 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import morgan from 'morgan';
+import { answerError } from './middleware/errors.middleware.js';
+import { apiRoutes } from './routes/api.routes.js';
+import { webRoutes } from './routes/web.routes.js';
+
+const CONTENT_SECURITY = {
+  'img-src': ["'self'", 'data:', 'blob:'],
+  'connect-src': ["'self'", 'data:', 'blob:'],
+  'font-src': ["'self'", 'data:'],
+  'style-src': ["'self'", "'unsafe-inline'"],
+  // It would break a farm that serves plain http on its own network.
+  'upgrade-insecure-requests': null,
+};
+
+export function createApp({ webDir, corsOrigins, quiet }) {
+  const app = express();
+  app.set('etag', false);
+  // Every tablet polls every five seconds, so only what was turned down is logged.
+  if (!quiet)
+    app.use(morgan(':date[iso] :method :url :status :response-time ms', { skip: (_req, res) => res.statusCode < 400 }));
+  app.use(helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } }));
+  if (corsOrigins.length) app.use(cors({ origin: corsOrigins }));
+  app.use(compression());
+  app.use('/api', apiRoutes);
+  app.use(webRoutes(webDir));
+  app.use(answerError);
+  return app;
+}
