@@ -1,0 +1,64 @@
+import { router, Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { AlertStrip, colors, space } from '../components';
+import { Footer } from '../components/shell/Footer';
+import { Gate } from '../components/shell/Gate';
+import { Header } from '../components/shell/Header';
+import { Providers } from '../components/shell/Providers';
+import { useLanguageReady } from '../hooks/useLanguageReady';
+import { useSession } from '../hooks/useSession';
+import { useSignOut } from '../hooks/useSignOut';
+import { useSyncState } from '../hooks/useSyncState';
+import { useGoBack } from '../utils/navigation';
+
+export { ErrorBoundary } from '../components/shell/ErrorBoundary';
+
+const FIRST_SCREENS = ['index', 'sign-in'];
+
+function ScreenHeader({ route, options }) {
+  const { status } = useSession();
+  const { online } = useSyncState();
+  const goBack = useGoBack();
+  const onBack = FIRST_SCREENS.includes(route.name) ? undefined : goBack;
+  return <Header title={options.title} onBack={onBack} offline={status === 'signedIn' && !online} />;
+}
+
+const GatedScreen = (props) => <Gate {...props} session={useSession()} />;
+
+function SignedInBar() {
+  const { t } = useTranslation();
+  const { notices, dismissNotice, ...sync } = useSyncState();
+  const signOut = useSignOut();
+  const [notice] = notices;
+  const openSync = () => router.navigate('/sync');
+  return (
+    <>
+      {notice && (
+        <AlertStrip
+          tone="amber"
+          text={t(notice.message)}
+          onPress={openSync}
+          onDismiss={() => dismissNotice(notice.id)}
+          style={{ margin: space.sm }}
+        />
+      )}
+      <Footer sync={sync} onHome={() => router.dismissTo('/')} onSync={openSync} onSignOut={signOut} />
+    </>
+  );
+}
+
+const SCREEN_OPTIONS = {
+  header: (props) => <ScreenHeader {...props} />,
+  contentStyle: { backgroundColor: colors.page },
+};
+
+export default function RootLayout() {
+  const { status } = useSession();
+  if (!useLanguageReady()) return null;
+  return (
+    <Providers>
+      <Stack screenOptions={SCREEN_OPTIONS} screenLayout={(props) => <GatedScreen {...props} />} />
+      {status === 'signedIn' && <SignedInBar />}
+    </Providers>
+  );
+}

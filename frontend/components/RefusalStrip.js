@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../valueobjects/index.js';
+import { failureText } from '../utils/feedback';
+import { AlertStrip } from './AlertStrip';
+import { Text } from './Text';
+
+/** Why a write was refused, with each shortfall by name. `nameOf` is from `useNames`; children offer a way out. */
+export function RefusalStrip({ refusal, nameOf, children }) {
+  const { t } = useTranslation();
+  if (!refusal) return null;
+  return (
+    <AlertStrip text={failureText(refusal)}>
+      {refusal.shortfalls?.map(({ item_id, variety_id, grade_id, requested, available, short }) => (
+        <Text key={item_id ?? variety_id + grade_id} tone="red">
+          {t('{{name}}: {{requested}} needed, {{available}} available, short by {{short}}', {
+            name: item_id
+              ? nameOf('items', item_id)
+              : `${nameOf('varieties', variety_id)} ${nameOf('grades', grade_id)}`,
+            requested: formatNumber(requested),
+            available: formatNumber(available),
+            short: formatNumber(short),
+          })}
+        </Text>
+      ))}
+      {children}
+    </AlertStrip>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { cellText } from '../utils/columns';
+import { IconButton } from './Button';
+import { Empty } from './Empty';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { colors, space, TARGET } from './theme';
+
+const widthOf = (column) => column.width ?? (column.numeric ? 96 : 140);
+
+function Cell({ column, variant, tone, children }) {
+  const width = widthOf(column);
+  return (
+    <View style={[styles.cell, { width, flexGrow: width }, column.numeric && styles.end]}>
+      {typeof children === 'object' ? (
+        children
+      ) : (
+        <Text variant={variant} tone={tone} style={column.numeric && styles.number}>
+          {children}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Pager({ first, last, count, onTurn }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.pager}>
+      <Text tone="muted">{t('{{first}}–{{last}} of {{all}}', { first: first + 1, last, all: count })}</Text>
+      <IconButton icon="chevron-back" label={t('Previous page')} disabled={first === 0} onPress={() => onTurn(-1)} />
+      <IconButton icon="chevron-forward" label={t('Next page')} disabled={last === count} onPress={() => onTurn(1)} />
+    </View>
+  );
+}
+
+/**
+ * A zebra table that is paged when long and scrolls sideways when narrow. Columns are those of `utils/columns`, and
+ * may add `width` (the least, in dp), `tone(row)` and `render(row)` for a cell that is more than text.
+ * `totals` is one more row, of all pages.
+ */
+export function Table({ columns, rows, totals, onRowPress, empty, pageSize = 50, testID }) {
+  const { t } = useTranslation();
+  const [wanted, setPage] = useState(0);
+  if (rows.length === 0) return <Empty hint={empty ?? t('Nothing to show yet.')} />;
+
+  const page = Math.min(wanted, Math.ceil(rows.length / pageSize) - 1);
+  const first = page * pageSize;
+  const shown = rows.slice(first, first + pageSize);
+  const Line = onRowPress ? Tap : View;
+  return (
+    <View testID={testID}>
+      <ScrollView horizontal tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+        <View style={styles.grow}>
+          <View style={[styles.row, styles.head]}>
+            {columns.map((column) => (
+              <Cell key={column.key} column={column} variant="label" tone="main">
+                {column.title}
+              </Cell>
+            ))}
+          </View>
+          {shown.map((row, index) => (
+            <Line
+              key={row.id ?? first + index}
+              testID="row"
+              onPress={onRowPress && (() => onRowPress(row))}
+              style={[styles.row, index % 2 === 1 && styles.zebra]}
+            >
+              {columns.map((column) => (
+                <Cell key={column.key} column={column} tone={column.tone?.(row)}>
+                  {column.render ? column.render(row) : cellText(column, row)}
+                </Cell>
+              ))}
+            </Line>
+          ))}
+          {totals && (
+            <View testID="totals" style={[styles.row, styles.totals]}>
+              {columns.map((column, index) => (
+                <Cell key={column.key} column={column} variant="heading">
+                  {column.key in totals ? cellText(column, totals) : index === 0 && t('Total')}
+                </Cell>
+              ))}
+            </View>
+          )}
+        </View>
+      </ScrollView>
+      {rows.length > pageSize && (
+        <Pager first={first} last={first + shown.length} count={rows.length} onTurn={(by) => setPage(page + by)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, paddingHorizontal: space.sm },
+  head: { minHeight: 40, backgroundColor: colors.primarySoft },
+  zebra: { backgroundColor: colors.zebra },
+  totals: { borderTopWidth: 2, borderTopColor: colors.primary },
+  cell: { alignItems: 'flex-start', paddingHorizontal: space.sm, paddingVertical: space.xs },
+  end: { alignItems: 'flex-end' },
+  number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+});

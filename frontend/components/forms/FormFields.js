@@ -1,0 +1,133 @@
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { fromTyped, isGroup, isNumber, listErrors, toTyped } from '../../utils/formValues';
+import { labelFor } from '../../utils/words';
+import { Button, IconButton } from '../Button';
+import { Field } from '../Input';
+import { Text } from '../Text';
+import { colors, radius, space } from '../theme';
+import { Control } from './Control';
+
+/**
+ * @typedef {object} Look How one field is shown. A form's `ui` holds them by path without line numbers: `lines.stems`.
+ * @property {string} [label] also `hint`, `suffix`, and `empty` for a picker without options
+ * @property {boolean} [hidden] also `disabled`; `full` for the whole width; `required` to drop "(optional)"
+ * @property {{ value: string, label: string }[]} [options] with `chips` to show them all at once
+ * @property {(record: object) => boolean} [filter] which records a picker offers
+ * @property {(value: unknown, path: string) => void} [onChange]
+ * @property {object} [input] more props for a text box
+ * @property {Function} [control] a component to use instead, given `label`, `value`, `onChange`, `error`, `disabled`
+ * @property {(line: object, index: number) => import('react').ReactNode} [extra] of `lines`: shown under each line;
+ *   `heading` likewise above it, `locked` when none can be added or removed, and `addTitle`
+ */
+
+export const lookKey = (path) => path.replace(/\.\d+/g, '');
+
+const hasControl = (field, look) => Boolean(look.control) || (field.kind !== 'id' && field.kind !== 'other');
+
+/** The keys of the fields that are on screen. */
+export function shownKeys(fields, ui, prefix = '') {
+  return Object.entries(fields).flatMap(([name, field]) => {
+    const key = prefix + name;
+    const look = ui[key] ?? {};
+    if (look.hidden) return [];
+    const inner = field.fields ? shownKeys(field.fields, ui, `${key}.`) : [];
+    return hasControl(field, look) ? [key, ...inner] : inner;
+  });
+}
+
+function widthOf(field, look, inLine) {
+  if (look.full || field.kind === 'refs' || field.kind === 'flag' || (field.max > 200 && !isNumber(field)))
+    return '100%';
+  if (!inLine) return 280;
+  return isNumber(field) ? 110 : 170;
+}
+
+function Fields({ form, fields, ui, prefix = '', inLine }) {
+  return Object.entries(fields).map(([name, field]) => {
+    const path = prefix + name;
+    const look = ui[lookKey(path)] ?? {};
+    if (look.hidden) return null;
+    if (field.kind === 'lines') return <Lines key={name} {...{ form, field, ui, path, look }} />;
+    if (isGroup(field))
+      return <Fields key={name} {...{ form, ui, inLine }} fields={field.fields} prefix={`${path}.`} />;
+    if (!hasControl(field, look)) return null;
+    const style = [styles.field, { flexBasis: widthOf(field, look, inLine) }];
+    return <Control key={name} {...{ form, field, path, look, style }} />;
+  });
+}
+
+function LineSlot({ form, field, path, index, render }) {
+  const typed = useWatch({ control: form.control, name: `${path}.${index}` });
+  return render(fromTyped(field.fields, typed), index);
+}
+
+function Lines({ form, field, ui, path, look }) {
+  const { t } = useTranslation();
+  const { fields: lines, append, remove } = useFieldArray({ control: form.control, name: path, keyName: 'key' });
+  const { errors } = useFormState({ control: form.control, name: path });
+  const message = listErrors(errors).find(([at]) => at === path)?.[1];
+  const open = !form.readOnly && !look.locked;
+  return (
+    <Field error={message && t(message)} hint={look.hint} style={styles.lines}>
+      <Text variant="heading" tone="main">
+        {look.label ?? t(labelFor(path))}
+      </Text>
+      {lines.map(({ key }, index) => (
+        <View key={key} testID={`line:${index}`} style={styles.line}>
+          <View style={styles.lineBody}>
+            {look.heading && <LineSlot {...{ form, field, path, index }} render={look.heading} />}
+            <View style={styles.fields}>
+              <Fields {...{ form, ui }} fields={field.fields} prefix={`${path}.${index}.`} inLine />
+            </View>
+            {look.extra && <LineSlot {...{ form, field, path, index }} render={look.extra} />}
+          </View>
+          {open && lines.length > 1 && (
+            <IconButton
+              icon="trash-outline"
+              label={t('Remove line')}
+              color={colors.red}
+              onPress={() => remove(index)}
+              style={styles.remove}
+            />
+          )}
+        </View>
+      ))}
+      {open && (
+        <Button
+          kind="secondary"
+          icon="add"
+          title={look.addTitle ?? t('Add line')}
+          onPress={() => append(toTyped(field.fields, {}, form.suggest), { shouldFocus: false })}
+        />
+      )}
+    </Field>
+  );
+}
+
+/** Every field of a form from `useTypedForm` or `useRecordForm`, two abreast where there is room. */
+export function FormFields({ form, ui = {} }) {
+  return (
+    <View style={styles.fields}>
+      <Fields form={form} fields={form.fields} ui={ui} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  field: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  lines: { width: '100%', gap: space.sm },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    padding: space.md,
+    borderRadius: radius,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.zebra,
+  },
+  lineBody: { flex: 1, gap: space.sm },
+  remove: { marginTop: 26, marginRight: -space.sm, marginLeft: space.xs },
+});

@@ -1,0 +1,23 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { Icon } from '../Icon';
+import { colors, paperTheme } from '../theme';
+import { Feedback } from './Feedback';
+
+const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
+
+export function Providers({ children }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <StatusBar style="light" />
+        {children}
+        <Feedback />
+      </PaperProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.page } });

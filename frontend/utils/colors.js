@@ -1,0 +1,22 @@
+/** Every colour of the app and its PDFs. Screens take them from the theme. */
+export const colors = {
+  primary: '#04538A',
+  primarySoft: '#E3EEF6',
+  green: '#1B6B34',
+  greenSoft: '#E2F2E6',
+  red: '#B3261E',
+  redSoft: '#FDE7E5',
+  amber: '#7A4B00',
+  amberSoft: '#FFF0CC',
+  muted: '#4F5B66',
+  mutedSoft: '#E9ECEF',
+  text: '#16212B',
+  onStrong: '#FFFFFF',
+  page: '#F5F5F5',
+  card: '#FFFFFF',
+  zebra: '#F4F7FA',
+  line: '#DDE2E7',
+  outline: '#7C8893',
+  backdrop: '#16212B99',
+  series: ['#04538A', '#D9730D', '#1B8A5A', '#B0367A', '#6B5BC4', '#7C8893'],
+};

@@ -1,0 +1,40 @@
+import { router, useNavigation, usePathname } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { confirm } from './feedback';
+import i18n from './i18n';
+
+export const parentOf = (path) => path.replace(/\/[^/]*$/, '') || '/';
+
+/** Goes back, or up one level when a reload or a link has left nothing to go back to. */
+export function useGoBack() {
+  const path = usePathname();
+  return () => (router.canGoBack() ? router.back() : router.replace(parentOf(path)));
+}
+
+export const confirmDiscard = () =>
+  confirm({
+    title: i18n.t('Discard your changes?'),
+    message: i18n.t('What you typed here has not been saved.'),
+    action: i18n.t('Discard changes'),
+    cancel: i18n.t('Keep editing'),
+    danger: true,
+  });
+
+/**
+ * Asks before a screen with unsaved typing is left.
+ * @param {() => boolean} [isSaved] for a screen that leaves straight after saving, before it has rendered as clean
+ */
+export function useLeaveGuard(dirty, isSaved) {
+  const navigation = useNavigation();
+  usePreventRemove(dirty, async ({ data }) => {
+    if (isSaved?.() || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+  useEffect(() => {
+    if (!dirty || Platform.OS !== 'web') return undefined;
+    const ask = (event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [dirty]);
+}
