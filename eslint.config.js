@@ -17,7 +17,7 @@ const LAYERS = {
   },
   frontend: {
     app: ['components', 'hooks'],
-    components: [],
+    components: ['assets'],
     hooks: ['offline', 'proxies'],
     offline: [],
     proxies: [],
