@@ -1,7 +1,7 @@
 const onNode = (displayName, folders) => ({
   displayName,
   transform: {},
-  roots: ['valueobjects', 'backend', 'frontend/__tests__'].map((folder) => `<rootDir>/${folder}`),
+  roots: ['valueobjects', 'backend', 'demo', 'frontend/__tests__'].map((folder) => `<rootDir>/${folder}`),
   testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.js`),
 });
 
@@ -9,7 +9,7 @@ export default {
   testTimeout: 120_000,
   projects: [
     onNode('rules', ['valueobjects']),
-    onNode('api', ['backend']),
+    onNode('api', ['backend', 'demo']),
     onNode('offline', ['frontend/__tests__/offline', 'frontend/__tests__/proxies']),
   ],
 };
