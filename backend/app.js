@@ -22,7 +22,13 @@ export function createApp({ webDir, corsOrigins, quiet }) {
   // Every tablet polls every five seconds, so only what was turned down is logged.
   if (!quiet)
     app.use(morgan(':date[iso] :method :url :status :response-time ms', { skip: (_req, res) => res.statusCode < 400 }));
-  app.use(helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } }));
+  app.disable('x-powered-by');
+  // Most of helmet's headers are for pages, which a sync's answer can never be, and would triple the size of an idle poll.
+  const pageHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } });
+  const syncHeaders = helmet.noSniff();
+  app.use((req, res, next) =>
+    (req.method === 'POST' && req.path === '/api/sync' ? syncHeaders : pageHeaders)(req, res, next),
+  );
   if (corsOrigins.length) app.use(cors({ origin: corsOrigins }));
   app.use(compression());
   app.use('/api', apiRoutes);

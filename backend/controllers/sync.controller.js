@@ -26,6 +26,8 @@ export class SyncController {
       warnings,
       error: refusal,
     }));
+    // The answer has the time already, and a farm pays for each byte of a poll.
+    res.sendDate = false;
     res.json({ results, ...pulled });
   }
 }

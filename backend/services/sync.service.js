@@ -58,6 +58,9 @@ async function pull({ company_id: companyId, role }, { position, hadCursor, limi
     cursor: encodeCursor({ role, commit: counter.last_seq, ...next }),
     more: Boolean(next.set) || next.seq < counter.last_seq,
     reset: hadCursor && !canContinue,
+    // A changed role starts the working set afresh, so this is where a tablet learns of it.
+    ...(!canContinue && { role }),
+    ...(!canContinue && next.set && { total: await workingSetSize(reader, today) }),
   };
 }
 
@@ -90,6 +93,16 @@ async function workingSetPage({ companyId, counter, names, limit, transaction },
     }
   }
   return { rows, seq };
+}
+
+/** For the progress bar of a first sync that takes several pages. */
+async function workingSetSize({ companyId, names, transaction }, today) {
+  let size = 0;
+  for (const name of names) {
+    const { where } = await workingSetOf(companyId, name, today, transaction);
+    size += await TABLES[name].model.count({ where: { ...where, company_id: companyId }, transaction });
+  }
+  return size;
 }
 
 /** Which rows of a resource a tablet holds, and an indexed order in which to page them. */

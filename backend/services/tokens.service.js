@@ -18,16 +18,17 @@ export class TokensService {
     secret = createSecretKey((await read()).value, 'hex');
   }
 
+  /** The claims are few and short, since the token goes with every poll. */
   static issue({ id, company_id, password_set_at }) {
-    return jwt.sign({ company_id, password_set_at }, secret, { subject: id, expiresIn: LIFETIME });
+    const options = { subject: id, expiresIn: LIFETIME, noTimestamp: true, header: { typ: undefined } };
+    return jwt.sign({ co: company_id, pw: password_set_at }, secret, options);
   }
 
   /** The stored membership behind a token, so that a changed role or a removal takes effect on the next call. */
   static async userOf(token) {
     const claims = verified(token);
-    const user = claims && (await TABLES.users.get(claims.company_id, claims.sub));
-    if (!user || user.password_set_at !== claims.password_set_at)
-      throw new Refusal('unauthenticated', 'Sign in again.');
+    const user = claims && (await TABLES.users.get(claims.co, claims.sub));
+    if (!user || user.password_set_at !== claims.pw) throw new Refusal('unauthenticated', 'Sign in again.');
     return user;
   }
 }

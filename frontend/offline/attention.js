@@ -29,11 +29,15 @@ async function resolve({ store, sync }, work) {
 export const retry = (user, ids) =>
   resolve(user, () => user.store.save(refusedAmong(user.store, ids).map(waitingAgain)));
 
-/** Forgets entries. Changes to a record that was never stored go with it; whatever else they held is sent. */
+/** Forgets entries. What means nothing without them goes too; whatever else they held is sent. */
 export const discard = (user, ids) =>
   resolve(user, () => {
     const { store } = user;
-    const withChanges = (entry) => [entry, ...(entry.action === 'create' ? heldOnSameRecord(store, entry) : [])];
+    const withChanges = (entry) => [
+      entry,
+      ...(entry.action === 'create' ? heldOnSameRecord(store, entry) : []),
+      ...store.entries.filter(({ id, replaces }) => replaces === entry.id && entry.holds.includes(id)),
+    ];
     return store.drop(refusedAmong(store, ids).flatMap(withChanges));
   });
 

@@ -7,7 +7,7 @@ const mentions = (value, id) =>
 /** Whether `later` would mean something else, or nothing, if it were sent without `earlier`. */
 export function dependsOn(later, earlier) {
   if (earlier.action === 'photo') return false;
-  if (later.record_id === earlier.record_id) return true;
+  if (later.record_id === earlier.record_id || later.replaces === earlier.id) return true;
   if (later.action === 'close') return sessionsOf(earlier).includes(later.record_id);
   // A row made after a reopen, or stock made after a close, is left for the server to judge.
   return earlier.action === 'create' && mentions(later.body, earlier.record_id);

@@ -50,6 +50,7 @@ export function draftEntry(store, draft, write, at) {
     action,
     body: { ...input, updated_at: at, ...(!isNew && { seen_at: write.seenAt ?? base.updated_at }) },
     ...(!isNew && base.id && { base }),
+    ...(!isNew && !store.cache.tables[resource]?.has(record_id) && !pending && { uncached: true }),
     state: 'waiting',
   };
   if (JSON.stringify(entry).length > MAX_REQUEST_CHARS)

@@ -88,8 +88,9 @@ export function layWrite(layer, entry, context) {
   const { resource, record_id: id, action } = entry;
   const known = layer.get(resource, id);
   if (action === 'create' && known) return;
-  const deletedHere = layer.laid[resource]?.get(id) === null;
-  const before = action === 'create' || deletedHere ? undefined : (known ?? entry.base);
+  // Any other record that is missing has been deleted, and must not come back.
+  const standIn = entry.uncached && layer.laid[resource]?.get(id) !== null ? entry.base : undefined;
+  const before = known ?? standIn;
   if (action !== 'create' && !before) throw notFound();
   const after = recordAfter(layer, entry, before, context);
 

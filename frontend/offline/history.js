@@ -8,6 +8,8 @@ export function matches(resource, filters, row) {
   return Object.entries(filters).every(([name, value]) => {
     if (value === undefined || value === null) return true;
     if (name === 'from') return date >= value;
+    if (name === 'status') return value.split(',').includes(row.status);
+    if (name === 'invoiced') return String(Boolean(row.invoice_id)) === String(value);
     return name === 'to' ? date <= value : row[name] === value;
   });
 }

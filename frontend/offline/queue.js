@@ -12,6 +12,8 @@ const FORMAT = 1;
  * @property {string} action `create`, `update`, `delete`, `photo`, or an action of the resource
  * @property {object} body what the user gave, with `updated_at` and `seen_at`
  * @property {object} [base] the record as the user saw it
+ * @property {boolean} [uncached] the record is outside the working set, so after a restart `base` is all there is
+ * @property {string} [replaces] the entry of a delete that was saved together with this one, which stands in its place
  * @property {'waiting'|'accepted'|'refused'} state an accepted entry stays until a pull brings its effects
  * @property {{ status: number, code: string, message: string }} [error] why it was refused
  * @property {string[]} [holds] ids of the entries that were made on top of this refused one

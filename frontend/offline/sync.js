@@ -115,7 +115,8 @@ export class Sync {
       changes: answer.reset ? page : earlier.changes.concat(page),
     };
     const done = pull.changes.length;
-    this.progress = pull.more ? { done, total: answer.remaining ? done + answer.remaining : null } : null;
+    const total = answer.total ?? this.progress?.total;
+    this.progress = pull.more ? { done, total: total >= done ? total : null } : null;
     const outcome = await store.change(() => takeAnswer(store, answer.results, pull, stored));
     this.#pull = outcome === 'unfinished' ? pull : null;
 

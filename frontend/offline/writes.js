@@ -22,6 +22,10 @@ function enqueue({ store, clock }, writes, awaited) {
         throw Object.assign(error, { index });
       }
     });
+    // A row that is deleted and entered anew, such as a count turned into a reject, must not be stored as both.
+    entries.forEach((entry, index) => {
+      if (entry.action === 'create' && entries[index - 1]?.action === 'delete') entry.replaces = entries[index - 1].id;
+    });
     await store.save(entries);
     for (const { write_id } of entries) {
       store.unsent.add(write_id);

@@ -36,7 +36,8 @@ export function createRequest({ serverUrl, token, timeout = TIMEOUT_MS }) {
   const client = axios.create({
     baseURL: `${serverUrl}/api`,
     timeout,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    // `false` leaves a header out: these would go with every poll, and say nothing that the server needs.
+    headers: { Accept: false, 'User-Agent': false, Authorization: Boolean(token) && `Bearer ${token}` },
     transformResponse: [],
     validateStatus: null,
     transitional: { clarifyTimeoutError: true },
