@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { discard, fix, moveToOpenBatch, retry } from '../offline/attention.js';
+import { discard, fix, moveToOpenBatch, retry, setAside } from '../offline/attention.js';
 import { listEntries } from '../offline/status.js';
 import { engine } from './engine';
 import { useEngineParts } from './useEngine';
 
 const actions = {
   retry: (ids) => retry(engine.user, ids),
+  setAside: (write, refusal) => setAside(engine.user, write, refusal),
   discard: (ids) => discard(engine.user, ids),
   fix: (id, changes) => fix(engine.user, id, changes),
   applyAgain: (id) => fix(engine.user, id),

@@ -25,6 +25,15 @@ async function resolve({ store, sync }, work) {
   return result;
 }
 
+/** Keeps a write that a form had refused for stock as a refused entry, for a fact that has happened all the same. */
+export const setAside = ({ store, clock }, write, refusal) =>
+  store.change(() => {
+    const entry = draftEntry(store, store.view.draft(), write, clock.instant(), { checkStock: false });
+    const seq = Math.floor(store.queue.entries.at(-1)?.seq ?? 0) + 1;
+    const error = { ...refusal.toJSON(), status: refusal.status };
+    return store.save([{ ...entry, seq, state: 'refused', error, holds: [] }]);
+  });
+
 /** Sends entries again as they are. */
 export const retry = (user, ids) =>
   resolve(user, () => user.store.save(refusedAmong(user.store, ids).map(waitingAgain)));

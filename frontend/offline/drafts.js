@@ -30,7 +30,7 @@ function derivedId(resource, input, context) {
  * @param {string} at when the user made it
  * @returns {Omit<import('./queue.js').Entry, 'seq'>}
  */
-export function draftEntry(store, draft, write, at) {
+export function draftEntry(store, draft, write, at, { checkStock = true } = {}) {
   const { resource, action } = write;
   const { context } = store;
   if (!canWrite(context.user.role, resource, action === 'photo' ? 'update' : action)) throw forbidden();
@@ -55,6 +55,6 @@ export function draftEntry(store, draft, write, at) {
   };
   if (JSON.stringify(entry).length > MAX_REQUEST_CHARS)
     throw new Refusal('too_large', 'This entry is too large to send.');
-  layWrite(draft, entry, { ...context, checkStock: true });
+  layWrite(draft, entry, { ...context, checkStock });
   return entry;
 }

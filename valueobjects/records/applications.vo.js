@@ -42,6 +42,17 @@ function dosedLines({ lines, water_l }, { get }) {
   });
 }
 
+/** The day on which some products were applied, and until when the longest of their intervals bar entry and harvest. */
+export function intervalsAfter(products, appliedAt, timeZone) {
+  const longest = (interval) => Math.max(...products.map((one) => one[interval] ?? 0));
+  const date = dayIn(timeZone, appliedAt);
+  return {
+    date,
+    no_entry_until: longest('rei_hours') ? plusHours(appliedAt, longest('rei_hours')) : null,
+    no_harvest_until: longest('phi_days') ? plusDays(date, longest('phi_days')) : null,
+  };
+}
+
 /** Each line keeps the intervals that its product has now, so that editing the product rewrites no history. */
 function record(application, { applied_at, operator, water_l, weather }, context) {
   const water = water_l ?? application.water_l;
@@ -49,17 +60,13 @@ function record(application, { applied_at, operator, water_l, weather }, context
     const { active_ingredient = null, rei_hours = null, phi_days = null } = context.get('items', line.item_id) ?? {};
     return { ...line, active_ingredient, rei_hours, phi_days };
   });
-  const longest = (interval) => Math.max(...lines.map((line) => line[interval] ?? 0));
-  const date = dayIn(context.company.time_zone, applied_at);
   return {
     applied_at,
     operator,
     water_l: water,
     weather: weather ?? 'unavailable',
     lines,
-    date,
-    no_entry_until: longest('rei_hours') ? plusHours(applied_at, longest('rei_hours')) : null,
-    no_harvest_until: longest('phi_days') ? plusDays(date, longest('phi_days')) : null,
+    ...intervalsAfter(lines, applied_at, context.company.time_zone),
   };
 }
 
