@@ -9,6 +9,10 @@ export * from './ui.js';
 /** Notes every uncaught error and every request that leaves the app's own server. */
 function watch(context, origin, faults) {
   context.on('weberror', (event) => faults.push(`Page error: ${event.error().stack}`));
+  // React reports a screen that threw to the console instead, once the error boundary has caught it.
+  context.on('console', (message) => {
+    if (message.type() === 'error' && /^\w*Error: /.test(message.text())) faults.push(message.text());
+  });
   context.on('request', (request) => {
     const url = new URL(request.url());
     if (url.protocol !== 'data:' && url.origin !== origin) faults.push(`Request to another origin: ${url}`);

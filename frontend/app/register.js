@@ -8,7 +8,7 @@ import { useFormInput, useTypedForm } from '../hooks/useTypedForm';
 
 const ELSEWHERE = '';
 const { company, farm, email, password } = registration.fields;
-const FIELDS = { company, farm, email, password };
+const FIELDS = { company, farm: f.group({ name: farm.fields.name }), email, password };
 
 /** Elsewhere nothing has a default: a country left blank must not turn into Kenya. */
 const ABROAD = {
@@ -83,8 +83,6 @@ export default function Register() {
     'company.currency': { hidden: !elsewhere, hint: t('Three letters, such as ZAR. It cannot be changed later.') },
     'company.time_zone': { hidden: !elsewhere, hint: t('Such as Africa/Lusaka.'), input: { autoCorrect: false } },
     'farm.name': { label: t('First farm') },
-    'farm.lat': { hidden: true },
-    'farm.lon': { hidden: true },
     password: { hint: t('At least 8 characters.'), input: { autoComplete: 'new-password' } },
   };
   return <Welcome title={t('New company')} submitTitle={t('Create company')} form={form} ui={ui} />;

@@ -15,7 +15,10 @@ const THEME = {
   axis: colors.outline,
   text: colors.text,
   mutedText: colors.muted,
-  typography: { axisLabelSize: 13, fontFamily: Platform.select({ web: 'system-ui, sans-serif' }) },
+  typography: {
+    axisLabelSize: 13,
+    fontFamily: Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif' }),
+  },
 };
 
 /** The least top of the axis, so that a chart of zeros has a height and whole-number ticks. */

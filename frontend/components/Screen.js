@@ -1,5 +1,6 @@
-import { Stack } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useHeaderHeight } from 'expo-router/react-navigation';
+import { useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, space, useLayout } from './theme';
@@ -11,10 +12,12 @@ import { colors, space, useLayout } from './theme';
 export function Screen({ title, scroll = true, narrow, actions, children }) {
   const { phone } = useLayout();
   const headerHeight = useHeaderHeight();
+  const navigation = useNavigation();
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
   const column = [styles.column, narrow && styles.narrow, { padding: phone ? space.md : space.lg }];
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.page}>
-      <Stack.Screen options={{ title }} />
       {/* Android draws edge to edge and no longer resizes the window for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.fill}>
         {scroll ? (

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   zebra: { backgroundColor: colors.zebra },
   totals: { borderTopWidth: 2, borderTopColor: colors.primary },
   cell: { alignItems: 'flex-start', paddingHorizontal: space.sm, paddingVertical: space.xs },
-  end: { alignItems: 'flex-end' },
+  end: { alignItems: 'flex-end', paddingLeft: 0, paddingRight: space.lg },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   pager: {
     flexDirection: 'row',

@@ -21,7 +21,7 @@ export const MODULES = [
   { path: '/payroll', title: 'Payroll', icon: 'cash', resource: 'pay-runs' },
   { path: '/reports', title: 'Reports', icon: 'bar-chart' },
   { path: '/setup', title: 'Set-up', icon: 'settings', resource: 'farms' },
-  { path: '/sync', title: 'Sync', icon: 'sync' },
+  { path: '/sync', title: 'Sync', icon: 'sync', inFooter: true },
 ];
 
 /** Pages that fewer roles may open than the module that they lie in. */
@@ -40,7 +40,7 @@ export function canOpen(role, path) {
 
 /** The modules that a role sees. `own` are the first four that it works in, which for an admin are the core job. */
 export function modulesFor(role) {
-  const seen = MODULES.filter(({ path }) => canOpen(role, path));
+  const seen = MODULES.filter(({ path, inFooter }) => !inFooter && canOpen(role, path));
   const own = seen.filter(({ resource }) => resource && canWrite(role, resource)).slice(0, 4);
   return { own, others: seen.filter((module) => !own.includes(module)) };
 }

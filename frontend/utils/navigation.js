@@ -1,7 +1,7 @@
-import { router, useNavigation, usePathname } from 'expo-router';
+import { router, useIsFocused, useNavigation, usePathname } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { guardBrowser } from './browserExits';
 import { confirm } from './feedback';
 import i18n from './i18n';
 
@@ -31,10 +31,9 @@ export function useLeaveGuard(dirty, isSaved) {
   usePreventRemove(dirty, async ({ data }) => {
     if (isSaved?.() || (await confirmDiscard())) navigation.dispatch(data.action);
   });
-  useEffect(() => {
-    if (!dirty || Platform.OS !== 'web') return undefined;
-    const ask = (event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [dirty]);
+  const focused = useIsFocused();
+  useEffect(
+    () => (dirty && focused ? guardBrowser(() => navigation.goBack()) : undefined),
+    [dirty, focused, navigation],
+  );
 }

@@ -37,23 +37,25 @@ export function shownKeys(fields, ui, prefix = '') {
   });
 }
 
-function widthOf(field, look, inLine) {
+/** The least width of a field in dp. Those of a line are narrower, so that a line fits on one row. */
+const ABREAST = 240;
+
+function widthOf(field, look, basis) {
   if (look.full || field.kind === 'refs' || field.kind === 'flag' || (field.max > 200 && !isNumber(field)))
     return '100%';
-  if (!inLine) return 280;
+  if (basis) return basis;
   return isNumber(field) ? 110 : 170;
 }
 
-function Fields({ form, fields, ui, prefix = '', inLine }) {
+function Fields({ form, fields, ui, prefix = '', basis }) {
   return Object.entries(fields).map(([name, field]) => {
     const path = prefix + name;
     const look = ui[lookKey(path)] ?? {};
     if (look.hidden) return null;
     if (field.kind === 'lines') return <Lines key={name} {...{ form, field, ui, path, look }} />;
-    if (isGroup(field))
-      return <Fields key={name} {...{ form, ui, inLine }} fields={field.fields} prefix={`${path}.`} />;
+    if (isGroup(field)) return <Fields key={name} {...{ form, ui, basis }} fields={field.fields} prefix={`${path}.`} />;
     if (!hasControl(field, look)) return null;
-    const style = [styles.field, { flexBasis: widthOf(field, look, inLine) }];
+    const style = [styles.field, { flexBasis: widthOf(field, look, basis) }];
     return <Control key={name} {...{ form, field, path, look, style }} />;
   });
 }
@@ -79,7 +81,7 @@ function Lines({ form, field, ui, path, look }) {
           <View style={styles.lineBody}>
             {look.heading && <LineSlot {...{ form, field, path, index }} render={look.heading} />}
             <View style={styles.fields}>
-              <Fields {...{ form, ui }} fields={field.fields} prefix={`${path}.${index}.`} inLine />
+              <Fields {...{ form, ui }} fields={field.fields} prefix={`${path}.${index}.`} />
             </View>
             {look.extra && <LineSlot {...{ form, field, path, index }} render={look.extra} />}
           </View>
@@ -106,11 +108,11 @@ function Lines({ form, field, ui, path, look }) {
   );
 }
 
-/** Every field of a form from `useTypedForm` or `useRecordForm`, two abreast where there is room. */
-export function FormFields({ form, ui = {} }) {
+/** Every field of a form from `useTypedForm` or `useRecordForm`, two abreast where there is room, unless `single`. */
+export function FormFields({ form, ui = {}, single }) {
   return (
     <View style={styles.fields}>
-      <Fields form={form} fields={form.fields} ui={ui} />
+      <Fields form={form} fields={form.fields} ui={ui} basis={single ? '100%' : ABREAST} />
     </View>
   );
 }

@@ -109,7 +109,7 @@ export function Picker({ label, options, value, onChange, multiple, none, empty,
     else setSearching(true);
   }
   return (
-    <View>
+    <View style={short && styles.hung}>
       <Tap
         role="combobox"
         label={label}
@@ -153,7 +153,9 @@ export function Picker({ label, options, value, onChange, multiple, none, empty,
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  anchor: { height: 1, marginBottom: -1 },
+  // The menu waits for an anchor that has a size.
+  anchor: { height: 1 },
+  hung: { marginBottom: -1 },
   menu: { borderRadius: radius, overflow: 'hidden' },
   option: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canOpen, isForVisitors, moduleAt } from '../../utils/modules';
@@ -6,16 +6,18 @@ import { Empty, Loading } from '../Empty';
 import { Screen } from '../Screen';
 
 /** Stands before every screen, so that a link or a typed address opens no more than the menu does. */
-export function Gate({ session: { status, role }, route, navigation, children }) {
+export function Gate({ session: { status, role }, route, children }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const signedIn = status === 'signedIn';
   const misplaced = status !== 'loading' && signedIn === isForVisitors(route.name);
 
   useEffect(() => {
-    // A reset, so that Back never leads to the last user's screens or to the sign-in.
-    if (misplaced && focused) navigation.reset({ index: 0, routes: [{ name: signedIn ? 'index' : 'sign-in' }] });
-  }, [misplaced, focused, signedIn, navigation]);
+    if (!misplaced || !focused) return;
+    // The stack is emptied first, so that Back never leads to the last user's screens or to the sign-in.
+    if (router.canDismiss()) router.dismissAll();
+    else router.replace(signedIn ? '/' : '/sign-in');
+  }, [misplaced, focused, signedIn]);
 
   if (status === 'loading' || misplaced) return <Loading />;
   if (canOpen(role, route.name)) return children;

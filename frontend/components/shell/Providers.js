@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { Icon } from '../Icon';
 import { colors, paperTheme } from '../theme';
 import { Feedback } from './Feedback';
@@ -13,8 +13,11 @@ export function Providers({ children }) {
     <GestureHandlerRootView style={styles.root}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <StatusBar style="light" />
-        {children}
-        <Feedback />
+        {/* PaperProvider overwrites the theme's animation scale, so the theme is given again. */}
+        <ThemeProvider theme={paperTheme}>
+          {children}
+          <Feedback />
+        </ThemeProvider>
       </PaperProvider>
     </GestureHandlerRootView>
   );

@@ -31,7 +31,7 @@ export function Welcome({ title, form, ui, submitTitle, above, children }) {
         <View style={styles.form}>
           <Card>
             {above}
-            <FormFields form={form} ui={ui} />
+            <FormFields form={form} ui={ui} single />
             <FormProblem form={form} ui={ui} />
             <SubmitButton form={form} title={submitTitle} />
           </Card>
@@ -44,9 +44,9 @@ export function Welcome({ title, form, ui, submitTitle, above, children }) {
 
 const styles = StyleSheet.create({
   page: { alignItems: 'center', gap: space.xl },
-  wide: { flexDirection: 'row', justifyContent: 'center', gap: 80, minHeight: 620 },
+  wide: { flexDirection: 'row', justifyContent: 'center', gap: 64, minHeight: 620 },
   brand: { alignItems: 'center', gap: space.sm, maxWidth: 400 },
   icon: { width: 128, height: 128, borderRadius: 28 },
   smallIcon: { width: 64, height: 64, borderRadius: 14 },
-  form: { width: '100%', maxWidth: 520, gap: space.md },
+  form: { width: '100%', maxWidth: 600, gap: space.md },
 });
