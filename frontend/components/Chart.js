@@ -57,6 +57,7 @@ export function Chart({ kind = 'line', labels, series, label, stacked, height = 
               height={height}
               theme={THEME}
               legend={false}
+              showHorizontalGridLines
               accessibilityLabel={label}
             />
           </View>

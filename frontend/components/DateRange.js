@@ -20,7 +20,7 @@ export function DateRange({
     return range.from === from && range.to === to;
   });
   return (
-    <Row>
+    <Row style={styles.range}>
       <Chips
         label={t('Period')}
         options={presets.map((name) => ({ value: name, label: t(RANGES[name].label) }))}
@@ -49,6 +49,7 @@ export function DateRange({
 }
 
 const styles = StyleSheet.create({
+  range: { justifyContent: 'space-between' },
   days: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -56,7 +57,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: 330,
     maxWidth: 420,
-    marginLeft: 'auto',
   },
   day: { flex: 1 },
 });

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   tile: { ...surface, flexGrow: 1, paddingVertical: space.md, paddingHorizontal: space.lg },
   head: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
-  long: { fontSize: 21 },
+  long: { fontSize: 21, lineHeight: 26, paddingVertical: 5 },
 });

@@ -6,7 +6,7 @@ import { Empty, Loading } from '../Empty';
 import { Screen } from '../Screen';
 
 /** Stands before every screen, so that a link or a typed address opens no more than the menu does. */
-export function Gate({ session: { status, role }, route, children }) {
+export function Gate({ session: { status, role }, route, navigation, children }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const signedIn = status === 'signedIn';
@@ -14,10 +14,11 @@ export function Gate({ session: { status, role }, route, children }) {
 
   useEffect(() => {
     if (!misplaced || !focused) return;
-    // The stack is emptied first, so that Back never leads to the last user's screens or to the sign-in.
-    if (router.canDismiss()) router.dismissAll();
+    // A reset, so that Back never leads to the last user's screens or to the sign-in. The navigator drops one that
+    // comes while the app is starting; the stack then holds one screen, and the router waits until it is ready.
+    if (navigation.canGoBack()) navigation.reset({ index: 0, routes: [{ name: signedIn ? 'index' : 'sign-in' }] });
     else router.replace(signedIn ? '/' : '/sign-in');
-  }, [misplaced, focused, signedIn]);
+  }, [misplaced, focused, signedIn, navigation]);
 
   if (status === 'loading' || misplaced) return <Loading />;
   if (canOpen(role, route.name)) return children;
