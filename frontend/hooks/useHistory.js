@@ -1,23 +1,27 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { LIMITS } from '../../valueobjects/index.js';
 import { fetchPage, matches, newestFirst } from '../offline/history.js';
 import { engine } from './engine';
 import { useEngine, useEngineParts } from './useEngine';
 import { useRecords } from './useRecords';
 
 const START = { ids: [], next: undefined, more: true, loading: true, offline: false, error: null };
+const IDLE = { ...START, more: false, loading: false };
 
 /**
  * A list that reaches beyond the working set: the cache and the pages fetched so far, newest first, with queued
  * writes laid over both. The first page is fetched at once, and `loadMore` fetches the next.
  * @param {object} [filters] as the API takes them: a parent such as `planting_id`, `status`, `from`, `to`
+ * @param {{ enabled?: boolean, whole?: boolean }} [options] `enabled: false` asks the server nothing; `whole` fetches
+ *   every page, for a figure that adds them up
  * @returns {{ records: object[], loadMore: () => void, loading: boolean, more: boolean, offline: boolean,
  *   error: Error|null }}
  */
-export function useHistory(resource, filters = {}) {
+export function useHistory(resource, filters = {}, { enabled = true, whole = false } = {}) {
   const query = JSON.stringify(filters);
   const key = resource + query;
   const [saved, setSaved] = useState(null);
-  const { ids, next, more, loading, offline, error } = saved?.key === key ? saved : START;
+  const { ids, next, more, loading, offline, error } = !enabled ? IDLE : saved?.key === key ? saved : START;
   const online = useEngine((user) => user?.sync.online ?? false);
 
   // A page is wanted whenever `loading` is set, or the last one failed and the connection is back.
@@ -26,12 +30,15 @@ export function useHistory(resource, filters = {}) {
     if (!wanted || !engine.user) return undefined;
     let current = true;
     const settle = (outcome) => current && setSaved({ ...START, key, ids, next, loading: false, ...outcome });
-    fetchPage(engine.user, resource, JSON.parse(query), next).then(
-      (page) => settle({ ids: [...ids, ...page.ids], next: page.next, more: page.next !== null }),
+    fetchPage(engine.user, resource, JSON.parse(query), next, whole ? LIMITS.listPage : undefined).then(
+      (page) => {
+        const more = page.next !== null;
+        settle({ ids: [...ids, ...page.ids], next: page.next, more, loading: whole && more });
+      },
       (failure) => settle(failure.offline ? { offline: true } : { error: failure, more: false }),
     );
     return () => (current = false);
-  }, [wanted, loading, key, resource, query, ids, next]);
+  }, [wanted, loading, key, resource, query, ids, next, whole]);
 
   const cached = useRecords(resource);
   const fetched = useEngineParts((user) => ids.map((id) => user?.store.view.get(resource, id)));

@@ -20,8 +20,8 @@ export function newestFirst(resource) {
 }
 
 /** Fetches a page of a list, newest first, and keeps its rows where `view.get` finds them. */
-export async function fetchPage({ store, api }, resource, filters, after) {
-  const { data, next } = await api.list(resource, { ...filters, order: 'newest', limit: PAGE, after });
+export async function fetchPage({ store, api }, resource, filters, after, limit = PAGE) {
+  const { data, next } = await api.list(resource, { ...filters, order: 'newest', limit, after });
   store.remember(resource, data);
   return { ids: data.map(({ id }) => id), next };
 }

@@ -62,7 +62,8 @@ function collect(store, queued, isOpen) {
  * @param {import('./drafts.js').Write[]} writes
  * @param {{ wait?: boolean, isOpen?: () => boolean }} [options] `isOpen` says whether the form is still there to
  *   show a refusal
- * @returns {Promise<{ record: object|null, pending: boolean, warnings: object[], refusal?: Refusal }[]>}
+ * @returns {Promise<{ record: object|null, pending: boolean, warnings: object[], refusal?: Refusal,
+ *   entryId?: string }[]>} `entryId` names a refused write under Needs attention
  * @throws {Refusal} with the `index` of the write at fault
  */
 export async function saveWrites(user, writes, { wait = true, isOpen = () => true } = {}) {
@@ -84,7 +85,7 @@ export async function saveWrites(user, writes, { wait = true, isOpen = () => tru
     record: store.view.get(entry.resource, entry.record_id) ?? record ?? null,
     pending: states.has(entry.id) && states.get(entry.id) !== 'accepted',
     warnings: results[index]?.warnings ?? [],
-    ...(results[index]?.error && { refusal: toRefusal(results[index].error, index) }),
+    ...(results[index]?.error && { refusal: toRefusal(results[index].error, index), entryId: entry.id }),
   }));
 }
 
