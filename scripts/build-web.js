@@ -26,6 +26,7 @@ function hashOfInputs() {
     ...filesUnder('frontend'),
     ...filesUnder('valueobjects'),
     'scripts/build-web.js',
+    'scripts/service-worker.js',
     'package-lock.json',
   ];
   for (const path of inputs.sort()) hash.update(`${path}\0`).update(readFileSync(join(ROOT, path)));
@@ -50,6 +51,8 @@ export async function buildWeb() {
 
   console.log(`${built ? 'Rebuilding' : 'Building'} the web app. This takes about a minute.`);
   exportApp('--platform', 'web', '--output-dir', DIST);
+  const { writeServiceWorker } = await import('./service-worker.js');
+  await writeServiceWorker(DIST);
   writeFileSync(STAMP, inputs);
   console.log('The web app is built.');
 }

@@ -1,14 +1,15 @@
-import { router, Stack } from 'expo-router';
+import { router, Stack, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AlertStrip, colors, space } from '../components';
 import { Footer } from '../components/shell/Footer';
 import { Gate } from '../components/shell/Gate';
 import { Header } from '../components/shell/Header';
 import { Providers } from '../components/shell/Providers';
+import { FirstSync } from '../components/sync/FirstSync';
 import { useLanguageReady } from '../hooks/useLanguageReady';
 import { useSession } from '../hooks/useSession';
 import { useSignOut } from '../hooks/useSignOut';
-import { useSyncState } from '../hooks/useSyncState';
+import { useFirstSync, useSyncState } from '../hooks/useSyncState';
 import { useGoBack } from '../utils/navigation';
 
 export { ErrorBoundary } from '../components/shell/ErrorBoundary';
@@ -23,13 +24,23 @@ function ScreenHeader({ route, options }) {
   return <Header title={options.title} onBack={onBack} offline={status === 'signedIn' && !online} />;
 }
 
-const GatedScreen = (props) => <Gate {...props} session={useSession()} />;
+function GatedScreen({ children, ...props }) {
+  const session = useSession();
+  const firstSync = useFirstSync();
+  const waits = session.status === 'signedIn' && firstSync && !props.route.name.startsWith('sync');
+  return (
+    <Gate {...props} session={session}>
+      {waits ? <FirstSync {...firstSync} /> : children}
+    </Gate>
+  );
+}
 
 function SignedInBar() {
   const { t } = useTranslation();
   const { notices, dismissNotice, ...sync } = useSyncState();
   const signOut = useSignOut();
-  const [notice] = notices;
+  // The sync screen lists the notices itself.
+  const notice = usePathname().startsWith('/sync') ? null : notices[0];
   const openSync = () => router.navigate('/sync');
   return (
     <>

@@ -4,6 +4,7 @@ import { defaultServerUrl, tabs } from '../offline/platform/device';
 import { photos } from '../offline/platform/photos';
 import { secrets } from '../offline/platform/secrets';
 import { storage } from '../offline/platform/storage';
+import '../offline/platform/updates';
 import { watchDevice } from '../offline/platform/wakeups';
 import { createApi } from '../proxies/api.proxy.js';
 

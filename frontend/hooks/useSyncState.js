@@ -19,3 +19,11 @@ export const useSyncState = () =>
     dismissNotice,
     syncNow,
   }));
+
+/** `{ online, progress }` until the first sync has finished, and null from then on, whatever is queued. */
+export function useFirstSync() {
+  const state = useEngineParts((user) =>
+    !user || user.store.cache.cursor ? { ready: true } : { online: user.sync.online, progress: user.sync.progress },
+  );
+  return state.ready ? null : state;
+}

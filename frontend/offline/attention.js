@@ -20,9 +20,11 @@ const waitingAgain = ({ error, holds, ...entry }) => ({ ...entry, state: 'waitin
 export const inputOf = ({ body: { updated_at, seen_at, ...input } }) => input;
 
 async function resolve({ store, sync }, work) {
-  const result = await store.change(work);
+  await store.change(async () => {
+    await work();
+    await store.notices.keepCurrent(store.queue.entries);
+  });
   sync.soon();
-  return result;
 }
 
 /** Keeps a write that a form had refused for stock as a refused entry, for a fact that has happened all the same. */
@@ -50,6 +52,13 @@ export const discard = (user, ids) =>
     return store.drop(refusedAmong(store, ids).flatMap(withChanges));
   });
 
+/** A session's id follows from its date, so correcting the date takes its rows and its close to another id. */
+function redirected(store, { record_id: from, holds }, to) {
+  return store.entries
+    .filter(({ id }) => holds.includes(id))
+    .map((held) => JSON.parse(JSON.stringify(held).replaceAll(from, to)));
+}
+
 /**
  * A new write in a refused one's place, and for the same record, so that it can never be stored beside it. A new
  * record keeps the time at which it was entered; any other write is made now, and so wins over earlier changes.
@@ -59,6 +68,7 @@ function amended({ store, clock }, draft, entry, input) {
   const at = action === 'create' && body.updated_at < clock.instant() ? body.updated_at : clock.instant();
   const write = { resource, action, id: record_id, input, base: error.current ?? base };
   const replacement = { ...draftEntry(store, draft, write, at), id, seq };
+  if (replacement.record_id !== record_id) return [...redirected(store, entry, replacement.record_id), replacement];
   // The held writes were made on top of this one, and must not lose to its newer time.
   const followers = heldOnSameRecord(store, entry).map((held) => {
     const seen_at = draft.get(resource, record_id)?.updated_at;

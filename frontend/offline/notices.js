@@ -7,6 +7,7 @@ const MOST = 30;
  * @property {string} message an English sentence, to be translated
  * @property {string} resource
  * @property {string} record_id
+ * @property {boolean} refused whether the write was refused, rather than stored with a warning
  */
 
 /** @returns {Notice[]} */
@@ -18,6 +19,7 @@ export function noticesFor({ resource, record_id }, { warnings = [], error }) {
     message,
     resource,
     record_id,
+    refused: Boolean(error),
   }));
 }
 
@@ -41,6 +43,13 @@ export class Notices {
     if (notices.length === 0) return;
     const byId = new Map([...this.all, ...notices].map((notice) => [notice.id, notice]));
     await this.#save([...byId.values()].slice(-MOST));
+  }
+
+  /** A notice of a refusal ends when the user has dealt with the refusal. */
+  async keepCurrent(entries) {
+    const open = new Set(entries.flatMap((entry) => noticesFor(entry, entry)).map(({ id }) => id));
+    const current = this.all.filter(({ id, refused }) => !refused || open.has(id));
+    if (current.length < this.all.length) await this.#save(current);
   }
 
   dismiss = (id) => this.#save(this.all.filter((notice) => notice.id !== id));

@@ -79,6 +79,7 @@ describe('a refusal that comes later', () => {
     await fix(tablet.user, tablet.refused[0].id);
     await tablet.sync();
     expect(await orderOnServer(order)).toMatchObject({ status: 'confirmed', awb: '706', lines: [{ stems: 200 }] });
+    expect(tablet.notices).toEqual([]);
     expect(tablet.state).toMatchObject({ pending: 0, attention: 0 });
   });
 
@@ -150,6 +151,22 @@ describe('a refusal that comes later', () => {
     const [target] = await moveToOpenBatch(tablet.user, refusedIds());
     await tablet.sync();
     expect(tablet.get('grading-sessions', target)).toMatchObject({ date: daysAgo(8), batch: 3, graded: 40 });
+  });
+
+  test('Given a session dated by a clock that jumped offline, when its date is fixed, then its rows and close follow', async () => {
+    tablet = await farm.tablet();
+    tablet.clockError = 30 * 86_400_000;
+    const session = await farm.openOn(tablet);
+    await farm.countOn(tablet, session, 40);
+    await tablet.write('grading-sessions', 'close', session.id);
+    await tablet.sync();
+    expect(tablet.refused).toMatchObject([{ error: { fields: { date: 'This cannot be after today.' } }, holds: 2 }]);
+
+    await fix(tablet.user, tablet.refused[0].id, { date: daysAgo(0) });
+    await tablet.sync();
+    expect(await farm.admin.list('/grading-sessions')).toMatchObject([
+      { date: daysAgo(0), status: 'closed', graded: 40 },
+    ]);
   });
 
   test('Given a role that changed, when the queue is sent, then there is one notice and the tablet takes the new role', async () => {
