@@ -91,9 +91,12 @@ export class Cache {
    * @returns {Promise<boolean>} false if another tab had moved the cache on, which this one then takes up instead
    */
   async commit({ changes, cursor, reset, serverTime }, settled) {
-    const tables = this.#pruneIfDue(applyChanges(reset ? {} : this.tables, changes), serverTime, reset);
-    const idle = changes.length === 0 && settled.length === 0 && !reset && this.#log;
-    if (!idle && !(await this.#save(tables, reset ? null : changes, { cursor, serverTime, settled }))) {
+    const log = this.#log;
+    const idle = changes.length === 0 && settled.length === 0 && !reset && log;
+    const afresh =
+      reset || (!idle && log && (log.segments.length >= LOG_LIMIT.segments || log.chars >= LOG_LIMIT.chars));
+    const tables = this.#pruneIfDue(applyChanges(reset ? {} : this.tables, changes), serverTime, afresh);
+    if (!idle && !(await this.#save(tables, afresh ? null : changes, { cursor, serverTime, settled }))) {
       await this.load();
       return false;
     }
@@ -117,13 +120,12 @@ export class Cache {
     return pruned(tables, serverTime);
   }
 
+  /** Adds `changes` to the log, or without them writes all of `tables` afresh. */
   async #save(tables, changes, head) {
     const now = Date.parse(head.serverTime);
     if (!this.#log && now - this.#fullAt < RETRY_WHEN_FULL_MS) return true;
-    const log = this.#log;
-    const appendable = changes && log && log.segments.length < LOG_LIMIT.segments && log.chars < LOG_LIMIT.chars;
     try {
-      return await (appendable ? this.#write(changes, head, log) : this.#write(everyRow(tables), head));
+      return await (changes && this.#log ? this.#write(changes, head, this.#log) : this.#write(everyRow(tables), head));
     } catch {
       // There may be room for one copy, though not for the old and the new together.
       await this.evict();
