@@ -6,15 +6,19 @@ import { TABLES } from './tables.js';
 
 export { inCompanyLock, readCounter, seqAt, settledCounter } from './storage/company-lock.js';
 export { disconnect, inWritersTurn, isDatabaseFault, isSqlite, readSnapshot, sequelize } from './storage/connection.js';
+export { loadDump, withDump } from './storage/dump.js';
+export { migrate, requireKnown } from './storage/migrator.js';
+export { limitSilence } from './storage/silence-limit.js';
+export { isSqliteInUse, moveSqlite, removeSqlite } from './storage/sqlite-file.js';
 export { deletionId } from './storage/unit-of-work.js';
 export { TABLES };
 
 /** Connects, and brings the schema up to date. */
-export async function openDatabase(settings, migrationHooks) {
+export async function openDatabase(settings, migrationOptions) {
   connect(settings);
   for (const table of Object.values(TABLES)) table.attach();
   for (const [name, attributes] of Object.entries(serverModels)) sequelize.define(name, attributes);
-  await migrate(migrationHooks);
+  await migrate(migrationOptions);
 }
 
 const targetsOf = ({ resource, fields }) => (fields ? Object.values(fields).flatMap(targetsOf) : (resource ?? []));

@@ -2,7 +2,14 @@ import { DataTypes } from 'sequelize';
 import { MIGRATIONS } from '../../migrations/index.js';
 import { isSqlite, select, sequelize } from './connection.js';
 
-const APPLIED = 'schema_migrations';
+export const APPLIED = 'schema_migrations';
+
+/** @param {'database' | 'backup'} what has had these migrations */
+export function requireKnown(migrations, what) {
+  if (migrations.some((name) => !Object.hasOwn(MIGRATIONS, name))) {
+    throw new Error(`This ${what} was written by a newer Flower Farm. Upgrade the program; nothing was changed.`);
+  }
+}
 
 /** The names of the migrations that this database has had. It only reads. */
 async function appliedMigrations() {
@@ -24,14 +31,16 @@ function oneAtATime(work) {
   });
 }
 
-/** @param {{ beforeUpgrade?: () => Promise<void> }} [hooks] called before a database that holds data is changed */
-export function migrate({ beforeUpgrade } = {}) {
+/**
+ * @param {object} [options]
+ * @param {() => Promise<void>} [options.beforeUpgrade] called before a database that holds data is changed
+ * @param {string[]} [options.only] the migrations to run, to build the schema of an earlier release
+ */
+export function migrate({ beforeUpgrade, only = Object.keys(MIGRATIONS) } = {}) {
   return oneAtATime(async () => {
     const applied = await appliedMigrations();
-    if (applied.some((name) => !Object.hasOwn(MIGRATIONS, name))) {
-      throw new Error('This database was written by a newer Flower Farm. Upgrade the program; nothing was changed.');
-    }
-    const pending = Object.entries(MIGRATIONS).filter(([name]) => !applied.includes(name));
+    requireKnown(applied, 'database');
+    const pending = Object.entries(MIGRATIONS).filter(([name]) => only.includes(name) && !applied.includes(name));
     if (!pending.length) return;
     if (applied.length) await beforeUpgrade?.();
 
