@@ -1,11 +1,59 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Row, Screen, Text } from '../components';
+import { StyleSheet } from 'react-native';
+import { AlertStrip, Button, Card, Column, Empty, Figure, Grid, Row, Screen, Split, Text } from '../components';
+import { FirstSteps } from '../components/home/FirstSteps';
 import { LanguageSwitch } from '../components/shell/LanguageSwitch';
 import { ModuleButtons } from '../components/shell/ModuleButtons';
+import { useDashboard } from '../hooks/useDashboard';
+import { useFirstRun } from '../hooks/useFirstRun';
+import { useHomeAlerts } from '../hooks/useHomeAlerts';
 import { useSession } from '../hooks/useSession';
+import { useSyncState } from '../hooks/useSyncState';
 import { modulesFor } from '../utils/modules';
 import { wordFor } from '../utils/words';
+
+// Home stays mounted under every other screen. Each part follows its own data, so a count renders no buttons again.
+
+function Alerts() {
+  return useHomeAlerts().map(({ text, path }) => (
+    <AlertStrip key={path} text={text} onPress={() => router.navigate(path)} />
+  ));
+}
+
+function Cards() {
+  const { ready } = useSyncState();
+  const [stems, farm] = useDashboard();
+  const figure = ({ path, value, ...card }) => (
+    <Figure key={path} {...card} value={ready ? value : null} onPress={() => router.navigate(path)} />
+  );
+  return (
+    <Column>
+      <Grid>{stems.map(figure)}</Grid>
+      <Grid min={170}>{farm.map(figure)}</Grid>
+    </Column>
+  );
+}
+
+function Overview() {
+  const { t } = useTranslation();
+  const { needsFarm, canAddFarm, steps } = useFirstRun();
+  return (
+    <Split>
+      {needsFarm && (
+        <Card title={t('Set up your first farm')}>
+          <Empty icon="home-outline" hint={t('Blocks and grading sessions belong to a farm. An admin adds it.')}>
+            {canAddFarm && (
+              <Button icon="add" title={t('Add farm')} onPress={() => router.navigate('/setup/farms/new')} />
+            )}
+          </Empty>
+        </Card>
+      )}
+      {steps.length > 0 && <FirstSteps steps={steps} onOpen={router.navigate} />}
+      <Cards />
+    </Split>
+  );
+}
 
 export default function Home() {
   const { t } = useTranslation();
@@ -13,9 +61,11 @@ export default function Home() {
   const { own, others } = modulesFor(role);
   return (
     <Screen title={company.name}>
+      <Alerts />
       <ModuleButtons main modules={own} onOpen={router.navigate} />
+      <Overview />
       <ModuleButtons modules={others} onOpen={router.navigate} />
-      <Row style={{ justifyContent: 'space-between' }}>
+      <Row style={styles.account}>
         <Text tone="muted">
           {user.email} · {t(wordFor(role, 'role'))}
         </Text>
@@ -24,3 +74,5 @@ export default function Home() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ account: { justifyContent: 'space-between' } });

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { valueText } from '../utils/columns';
 import { Icon } from './Icon';
+import { PendingMark } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors, space, surface } from './theme';
 
 /** One large figure under its label. A number is grouped in thousands; `note` is a line below it. */
-export function Figure({ label, value, note, tone = 'main', onPress, testID }) {
+export function Figure({ label, value, note, tone = 'main', pending, onPress, testID }) {
   const Frame = onPress ? Tap : View;
   const text = valueText(value);
   return (
@@ -20,6 +21,7 @@ export function Figure({ label, value, note, tone = 'main', onPress, testID }) {
       <Text variant="figure" tone={tone} style={text.length > 9 && styles.long}>
         {text}
       </Text>
+      {pending && <PendingMark />}
       {note ? (
         <Text variant="small" tone="muted">
           {note}

@@ -18,3 +18,6 @@ export const RANGES = {
   weeks12: upToToday('12 weeks', (today) => plusDays(weekStart(today), -77)),
   year: upToToday('This year', (today) => `${today.slice(0, 4)}-01-01`),
 };
+
+/** An ISO week on a chart's axis of `weeks` weeks: `W07`, with its year once a number could come twice. */
+export const weekLabel = (week, weeks) => (weeks > 52 ? week : week.slice(5));
