@@ -1,5 +1,5 @@
 import { Op } from 'sequelize';
-import { notFound, plusHours, Refusal } from '../../valueobjects/index.js';
+import { notFound, plusHours, Refusal, WEATHER_FRESH_HOURS } from '../../valueobjects/index.js';
 import { TABLES } from '../models/index.js';
 
 // A station's clock may run a little ahead of the server's.
@@ -10,7 +10,10 @@ export class WeatherService {
   static freshAt(farmIds, at) {
     return {
       attributes: ['wind_ms', 'rain', 'at'],
-      where: { farm_id: farmIds, at: { [Op.gt]: plusHours(at, -1), [Op.lte]: plusHours(at, CLOCK_SLACK_HOURS) } },
+      where: {
+        farm_id: farmIds,
+        at: { [Op.gt]: plusHours(at, -WEATHER_FRESH_HOURS), [Op.lte]: plusHours(at, CLOCK_SLACK_HOURS) },
+      },
       order: [
         ['at', 'DESC'],
         ['seq', 'DESC'],

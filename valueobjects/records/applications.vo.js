@@ -9,6 +9,9 @@ import { canBeApplied } from './stores.vo.js';
 
 const MAX_WIND_MS = 4;
 
+/** For how long a reading stands for the weather. */
+export const WEATHER_FRESH_HOURS = 1;
+
 const reading = { wind_ms: f.decimal(3, 0, 150), rain: f.flag() };
 
 export const weatherReadings = defineResource('weather-readings', {

@@ -1,0 +1,58 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Chips, Grid, List, Screen } from '../../components';
+import { useRecordList } from '../../hooks/useRecordList';
+import { quantityText } from '../../utils/quantities';
+import { wordFor } from '../../utils/words';
+
+const isLow = ({ low, archived }) => low && !archived;
+
+export default function Stores() {
+  const { t } = useTranslation();
+  const items = useRecordList('items', '/stores');
+  const [filter, setFilter] = useState(useLocalSearchParams().filter === 'low' ? 'low' : 'all');
+  const low = items.records.filter(isLow);
+  const options = [
+    { value: 'all', label: t('All'), count: items.records.length },
+    { value: 'low', label: t('Low stock'), count: low.length },
+  ];
+  const row = (item) => ({
+    title: item.name,
+    subtitle: `${t(wordFor(item.category))} · ${t('Reorder at {{quantity}}', { quantity: quantityText(item.reorder_point, item) })}`,
+    keywords: item.active_ingredient,
+    value: quantityText(item.stock, item),
+    ...(isLow(item) && { status: 'low' }),
+  });
+  return (
+    <Screen title={t('Stores')} scroll={false} narrow>
+      <Grid>
+        <Button
+          kind="secondary"
+          icon="cart-outline"
+          title={t('Purchase orders')}
+          onPress={() => router.navigate('/stores/purchases')}
+        />
+        <Button
+          kind="secondary"
+          icon="business-outline"
+          title={t('Suppliers')}
+          onPress={() => router.navigate('/stores/suppliers')}
+        />
+      </Grid>
+      <List
+        {...items}
+        records={filter === 'low' ? low : items.records}
+        row={row}
+        filters={<Chips label={t('Show')} options={options} value={filter} onChange={setFilter} />}
+        icon="cube-outline"
+        empty={
+          filter === 'low'
+            ? t('Nothing is at or below its reorder point.')
+            : t('Add the chemicals, fertilizers and packing that you keep.')
+        }
+        addTitle={t('Add item')}
+      />
+    </Screen>
+  );
+}
