@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { compareText, groupBy, monthEnd, monthStart } from '../../valueobjects/index.js';
 import { useHistory } from './useHistory';
 import { useRecords } from './useRecords';
@@ -15,12 +15,7 @@ export function useSprayCalendar() {
   const day = chosen ?? today;
   const month = monthStart(day);
   const cached = useRecords('applications');
-  const history = useHistory('applications', { from: month, to: monthEnd(month) });
-  const { more, loading, offline, loadMore } = history;
-
-  useEffect(() => {
-    if (more && !loading && !offline) loadMore();
-  }, [more, loading, offline, loadMore]);
+  const history = useHistory('applications', { from: month, to: monthEnd(month) }, { whole: true });
 
   const withStanding = (application) => ({ ...application, standing: standingOf(application, today) });
   return {
@@ -34,6 +29,6 @@ export function useSprayCalendar() {
       .map(withStanding)
       .filter(({ standing }) => standing === 'overdue')
       .sort((a, b) => compareText(a.date, b.date)),
-    incomplete: offline && month <= today,
+    incomplete: history.offline && month <= today,
   };
 }
