@@ -88,11 +88,10 @@ async function applyInOrder(work, user, commands) {
   return outcomes;
 }
 
-const recordKey = ({ resource, id }) => `${resource.name}/${id}`;
-
+/** By id alone: a count that is turned into a reject keeps its id, and the reject must not be stored beside it. */
 function noteRefused(work, command, { records, sessions }) {
   if (!command.resource) return;
-  if (command.id) records.add(recordKey(command));
+  if (command.id) records.add(command.id);
   if (!command.resource.fields.session_id) return;
   sessions.add(command.sessionId).add(work.peek(command.resource.name, command.id)?.session_id);
 }
@@ -118,7 +117,7 @@ async function applyCommand(work, user, command, refused) {
   if (!command.permitted) throw forbidden();
   const id = command.id ?? (input && resource.idOf?.(withFallbacks(resource.fields, input, context)));
   if (verb === 'create' && id && (await wasEverStored(work, resource, id))) return replayOf(id);
-  if (refused.records.has(recordKey(command)) || (verb === 'close' && refused.sessions.has(id))) {
+  if (refused.records.has(id) || (verb === 'close' && refused.sessions.has(id))) {
     throw new Refusal('earlier_write_refused', 'An earlier entry that this one depends on was refused.');
   }
 

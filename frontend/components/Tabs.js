@@ -6,9 +6,9 @@ import { colors, radius, space, surface } from './theme';
 const wording = ({ label, count }) => (count === undefined ? label : `${label} (${count})`);
 
 /** Switches between the views of one page. `options` are `{ value, label, count? }`. */
-export function Tabs({ options, value, onChange }) {
+export function Tabs({ options, value, onChange, style }) {
   return (
-    <View style={surface}>
+    <View style={[surface, style]}>
       <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.grow}>
         {options.map((option) => {
           const chosen = option.value === value;

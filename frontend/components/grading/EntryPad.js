@@ -1,0 +1,155 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '../../../valueobjects/index.js';
+import { failureText } from '../../utils/feedback';
+import { IconButton } from '../Button';
+import { Check } from '../forms/Check';
+import { Row } from '../Layout';
+import { Chips } from '../Tabs';
+import { Text } from '../Text';
+import { space, surface, useLayout } from '../theme';
+import { afterKey, Keypad } from './Keypad';
+import { Tiles } from './Tiles';
+
+/** The digits typed so far. `take` hands them over once, so that a double tap on a tile saves one line. */
+function useDigits(onKeyed) {
+  const typed = useRef('');
+  const [digits, show] = useState('');
+  const set = useCallback((next) => show((typed.current = next)), []);
+  const onKey = useCallback(
+    (key) => {
+      set(afterKey(typed.current, key));
+      onKeyed(null);
+    },
+    [set, onKeyed],
+  );
+  const take = useCallback(() => {
+    const taken = typed.current;
+    set('');
+    return { number: Number(taken), giveBack: () => set(typed.current || taken) };
+  }, [set]);
+  return { digits, onKey, take };
+}
+
+function Display({ variety, number, bunchSize, problem, hint }) {
+  const { t } = useTranslation();
+  const stems = t('{{stems}} stems', { stems: formatNumber(number * (bunchSize ?? 1)) });
+  return (
+    <View testID="pad-display" aria-live="polite" style={styles.display}>
+      <View style={styles.words}>
+        <Text variant="title" tone={variety ? 'main' : 'amber'} numberOfLines={1}>
+          {variety?.label ?? t('Choose a variety')}
+        </Text>
+        {problem || !number ? (
+          <Text
+            role={problem ? 'alert' : undefined}
+            variant={problem ? 'label' : 'small'}
+            tone={problem ? 'red' : 'muted'}
+          >
+            {problem ?? hint}
+          </Text>
+        ) : null}
+      </View>
+      {number > 0 && (
+        <View style={styles.sum}>
+          {bunchSize && <Text tone="muted">{`${formatNumber(number)} × ${bunchSize} =`}</Text>}
+          <Text variant="figure">{stems}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/**
+ * One line in at most four taps: the variety if it changes, the number, and the tile that saves it.
+ * @param {{ rejects: boolean, stems?: object, onAdd: (row: object) => Promise<unknown> }} props `stems` are the chosen
+ *   variety's, by tile
+ */
+export function EntryPad({ rejects, variety, options, stems, bunchSize, onBunchSize, onAdd, style }) {
+  const { t } = useTranslation();
+  const { phone } = useLayout();
+  const [problem, setProblem] = useState(null);
+  const { digits, onKey, take } = useDigits(setProblem);
+  const [loose, setLoose] = useState(false);
+  const [offColour, setOffColour] = useState(false);
+  const size = rejects || loose ? null : bunchSize;
+  const varietyId = variety?.value;
+
+  const save = useCallback(
+    async (tileId) => {
+      if (!varietyId) return setProblem(t('Choose the variety first.'));
+      const { number, giveBack } = take();
+      if (!number) return setProblem(t('Type the number first.'));
+      const line = rejects ? { reason_id: tileId } : { grade_id: tileId, bunch_size: size, colour_ok: !offColour };
+      setProblem(null);
+      setOffColour(false);
+      return onAdd({ variety_id: varietyId, stems: number * (size ?? 1), ...line }).catch((error) => {
+        giveBack();
+        setOffColour(offColour);
+        setProblem(failureText(error));
+      });
+    },
+    [t, take, onAdd, varietyId, rejects, size, offColour],
+  );
+
+  const hint = rejects
+    ? t('Type the stems, then tap the reason.')
+    : loose
+      ? t('Type the stems, then tap the length.')
+      : t('Type the bunches, then tap the length.');
+  return (
+    <View style={[styles.pad, style]}>
+      <Display variety={variety} number={Number(digits)} bunchSize={size} problem={problem} hint={hint} />
+      {!rejects && (
+        <Row gap={space.sm}>
+          <Chips
+            wrap
+            label={t('Count in')}
+            value={loose}
+            onChange={setLoose}
+            options={[
+              { value: false, label: t('Bunches of {{size}}', { size: bunchSize }) },
+              { value: true, label: t('Loose stems') },
+            ]}
+          />
+          <IconButton icon="create-outline" label={t('Change bunch size')} onPress={onBunchSize} />
+          <View style={styles.colour}>
+            <Check label={t('Off colour')} value={offColour} onChange={setOffColour} />
+          </View>
+        </Row>
+      )}
+      <View style={phone ? styles.stacked : styles.beside}>
+        <Keypad onKey={onKey} style={!phone && styles.keypad} />
+        <Tiles
+          options={options}
+          stems={stems}
+          columns={rejects || phone || options.length > 8 ? 3 : 2}
+          tone={rejects ? 'red' : 'main'}
+          large={!rejects}
+          onPress={save}
+          style={!phone && styles.tiles}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { gap: space.sm },
+  display: {
+    ...surface,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 72,
+    paddingHorizontal: space.lg,
+  },
+  words: { flex: 1 },
+  sum: { alignItems: 'flex-end' },
+  colour: { marginLeft: 'auto' },
+  beside: { flex: 1, flexDirection: 'row', gap: space.lg },
+  stacked: { gap: space.sm },
+  keypad: { flex: 4 },
+  tiles: { flex: 5 },
+});

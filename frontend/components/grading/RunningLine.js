@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { valueText } from '../../utils/columns';
+import { Text } from '../Text';
+import { space, surface } from '../theme';
+
+/** The day so far. More graded than cut is no error: yesterday's stems are often graded today. */
+export function RunningLine({ day: { harvested, graded, rejected, left }, style }) {
+  const { t } = useTranslation();
+  const figures = [
+    ['cut', t('Cut'), harvested],
+    ['graded', t('Graded'), graded, 'main'],
+    ['rejected', t('Rejected'), rejected, 'red'],
+    ['left', t('Left'), left],
+  ];
+  return (
+    <View role="group" aria-label={t('The day so far')} style={[styles.line, style]}>
+      {figures.map(([key, label, value, tone]) => (
+        <View key={key} style={styles.figure}>
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {label}
+          </Text>
+          <Text testID={`day:${key}`} variant="title" tone={tone} style={styles.number}>
+            {valueText(value)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...surface, flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: space.xs },
+  figure: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs },
+  number: { fontVariant: ['tabular-nums'] },
+});
