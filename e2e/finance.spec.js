@@ -1,0 +1,103 @@
+import { tab } from './support/grading.js';
+import { button, byId, dialog, expect, field, fill, row, signIn, synced, test, text } from './support/index.js';
+
+test('Check 9: 20 days at 500 less 1,000 is 9,000 net, and paying adds that Payroll expense', async ({
+  page,
+  admin,
+}) => {
+  await signIn(page, await admin.invite('finance'), '/payroll');
+  await button(page, 'Add employee').click();
+  await fill(page, { Name: 'Rosé <b>Test</b>', Rate: '500' });
+  await page.getByRole('radio', { name: 'Daily' }).click();
+  await button(page, 'Save').click();
+  await expect(row(page, 'KES 500.00 a day')).toBeVisible();
+
+  await tab(page, 'Pay runs').click();
+  await button(page, 'New pay run').click();
+  await fill(page, { 'Working days': 20, Deductions: '11,000' });
+  await button(page, 'Fill empty days with the working days').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Deductions cannot be more than the gross pay.')).toBeVisible();
+  await fill(page, { Deductions: '500' });
+  await button(page, 'Save').click();
+  await button(page, 'Edit').click();
+  await fill(page, { Deductions: '1,000/=' });
+  await button(page, 'Save').click();
+  await expect(byId(page, 'detail:Net pay')).toContainText('KES 9,000.00');
+
+  await button(page, 'Approve').click();
+  await button(dialog(page), 'Approve').click();
+  await button(page, 'Mark as paid').click();
+  await button(dialog(page), 'Mark as paid').click();
+  await expect(byId(page, 'detail:Status')).toHaveText('StatusPaid');
+  await button(page, 'Payslip for Rosé <b>Test</b>').click();
+  await expect(page.frameLocator('#printout').locator('body')).toContainText(/Rosé <b>Test<\/b>.*Net payKES 9,000.00/s);
+
+  await page.goto('/finance');
+  await expect(row(page, 'Payroll')).toContainText('KES 9,000.00');
+  await row(page, 'Payroll').click();
+  await expect(text(page, 'This expense comes from a paid pay run')).toBeVisible();
+  await expect(button(page, 'Save')).toHaveCount(0);
+});
+
+test('Given a draft run, when a second is made for the same worker, then it is refused until the first is deleted', async ({
+  page,
+  admin,
+}) => {
+  const { id: employee_id } = await admin.create('employees', { name: 'Test worker', rate_type: 'daily', rate: 500 });
+  const period = { period_start: admin.today, period_end: admin.today };
+  const run = await admin.create('pay-runs', { farm_id: admin.farm.id, ...period, lines: [{ employee_id, days: 1 }] });
+  await signIn(page, await admin.invite('finance'), '/payroll/runs/new');
+  await fill(page, { 'Days worked': 5 });
+  await button(page, 'Save').click();
+  await expect(text(page, 'An employee is already in a pay run')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(dialog(page), 'Discard changes').click();
+
+  await row(page, '1 employee').click();
+  await expect(page).toHaveURL(`/payroll/${run.id}`);
+  await button(page, 'Delete').click();
+  await button(dialog(page), 'Delete').click();
+  await expect(text(page, 'No pay runs yet.')).toBeVisible();
+});
+
+test('Given a budget, when expenses pass it, then it shows as over and the profit falls', async ({ page, admin }) => {
+  await signIn(page, await admin.invite('finance'), '/finance');
+  await tab(page, 'Budgets').click();
+  await button(page, 'Add budget').click();
+  await fill(page, { Category: 'Fuel', Amount: '10,000' });
+  await button(page, 'Save').click();
+  await tab(page, 'Expenses').click();
+  await button(page, 'Add expense').click();
+  await page.getByRole('radio', { name: 'Fuel' }).click();
+  await fill(page, { Amount: '12 500' });
+  await button(page, 'Save').click();
+  await expect(row(page, 'Fuel')).toContainText('KES 12,500.00');
+  await synced(page);
+
+  await tab(page, 'Budgets').click();
+  await expect(row(page, 'Fuel')).toContainText(/Over budget.*Spent KES 12,500.00.*KES 10,000.00/);
+  await tab(page, 'Profit and loss').click();
+  await expect(byId(page, 'figure:Profit')).toContainText('KES -12,500.00');
+});
+
+test('Given a sent purchase order, when part of it is paid, then the rest is its balance', async ({ page, admin }) => {
+  const supplier = await admin.create('suppliers', { name: 'Test Agrovet' });
+  const item = await admin.create('items', { name: 'Sleeves', unit: 'box' });
+  const order = await admin.create('purchase-orders', {
+    supplier_id: supplier.id,
+    lines: [{ item_id: item.id, qty: 10, unit_price: 300 }],
+  });
+  await admin.act('purchase-orders', order.id, 'send');
+  await signIn(page, await admin.invite('finance'), '/finance');
+  await tab(page, 'Supplier payments').click();
+  await row(page, 'Test Agrovet').click();
+  await expect(byId(page, 'detail:Balance')).toContainText('KES 3,000.00');
+  await button(page, 'Record payment').click();
+  await expect(field(page, 'Amount')).toHaveValue('3,000');
+  await fill(page, { Category: 'Packing', Amount: '1,000' });
+  await button(page, 'Save').click();
+
+  await expect(byId(page, 'detail:Balance')).toContainText('KES 2,000.00');
+  expect(await admin.list('expenses')).toMatchObject([{ po_id: order.id, supplier_id: supplier.id, amount: 1000 }]);
+});

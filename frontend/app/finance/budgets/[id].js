@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { RESOURCES } from '../../../../valueobjects/index.js';
+import { FormScreen } from '../../../components';
+import { CategoryInput } from '../../../components/finance/CategoryInput';
+import { useCategories } from '../../../hooks/useFinance';
+import { useRecordForm } from '../../../hooks/useRecordForm';
+import { useSession } from '../../../hooks/useSession';
+
+export default function BudgetScreen() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const month = RESOURCES.budgets.fields.month.schema.safeParse(params.month).data;
+  const form = useRecordForm('budgets', { id: params.id, initial: month && { month } });
+  const ui = {
+    category: { control: CategoryInput, suggestions: useCategories(), full: true },
+    amount: { suffix: useSession().company.currency },
+  };
+  return <FormScreen form={form} title={form.isNew ? t('Add budget') : t('Budget')} ui={ui} />;
+}

@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { AlertStrip, FormScreen } from '../../../components';
+import { CategoryInput } from '../../../components/finance/CategoryInput';
+import { useCategories } from '../../../hooks/useFinance';
+import { useRecord } from '../../../hooks/useRecord';
+import { useRecordForm } from '../../../hooks/useRecordForm';
+import { useSession } from '../../../hooks/useSession';
+
+/** An expense. With `?po_id=` it is a new payment against that purchase order, and `amount` is what is left to pay. */
+export default function ExpenseScreen() {
+  const { t } = useTranslation();
+  const { id, po_id, amount } = useLocalSearchParams();
+  const { company } = useSession();
+  const expense = useRecord('expenses', id === 'new' ? undefined : id);
+  const order = useRecord('purchase-orders', po_id ?? expense?.po_id);
+  const locked = Boolean(expense?.pay_run_id);
+  const initial = po_id && {
+    po_id,
+    supplier_id: order?.supplier_id,
+    amount: Number(amount) > 0 ? Number(amount) : undefined,
+  };
+  const form = useRecordForm('expenses', {
+    id,
+    initial,
+    locked,
+    only: ['category', 'amount', 'date', 'farm_id', 'supplier_id', 'po_id'],
+  });
+  const ui = {
+    category: { control: CategoryInput, suggestions: useCategories(), full: true },
+    amount: { suffix: company.currency },
+    supplier_id: { disabled: Boolean(order) },
+    po_id: { hidden: true },
+  };
+  const title = po_id || order ? t('Supplier payment') : form.isNew ? t('Add expense') : t('Expense');
+  const above = locked && (
+    <AlertStrip tone="muted" text={t('This expense comes from a paid pay run, so it cannot be changed.')} />
+  );
+  return <FormScreen form={form} title={title} ui={ui} above={above} />;
+}
