@@ -55,7 +55,7 @@ test('Given a draft run, when a second is made for the same worker, then it is r
   await button(dialog(page), 'Discard changes').click();
 
   await row(page, '1 employee').click();
-  await expect(page).toHaveURL(`/payroll/${run.id}`);
+  await expect(page).toHaveURL(`/payroll/runs/${run.id}`);
   await button(page, 'Delete').click();
   await button(dialog(page), 'Delete').click();
   await expect(text(page, 'No pay runs yet.')).toBeVisible();

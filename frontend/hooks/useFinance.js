@@ -12,7 +12,7 @@ export function useBudgets() {
   const today = useToday();
   const [month, setMonth] = useState(monthStart(today));
   const range = { from: month, to: monthEnd(month) };
-  const budgets = useHistory('budgets', range, { pageSize: 1000 });
+  const budgets = useHistory('budgets', range, { whole: true });
   const { rows, totals } = useReport('pnl', range);
   const spent = new Map(rows.map(({ category, amount }) => [nameKey(category), amount]));
   const records = budgets.records
@@ -24,8 +24,8 @@ export function useBudgets() {
 /** A purchase order and its payments. Older payments are not on the tablet, so the sums are null until all are known. */
 export function useSupplierPayments(id) {
   const { record: order, loading } = useRecordState('purchase-orders', id);
-  const { records: payments, more } = useHistory('expenses', { po_id: id }, { pageSize: 1000 });
-  const paid = more ? null : sumOf(payments, ({ amount }) => amount);
+  const { records: payments, more, error } = useHistory('expenses', { po_id: id }, { whole: true });
+  const paid = more || error ? null : sumOf(payments, ({ amount }) => amount);
   return { order, loading, payments, paid, balance: order && paid !== null ? minus(order.total, paid) : null };
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { compareText, sumStems } from '../../valueobjects/index.js';
 import { useHistory } from './useHistory';
 import { useRecords } from './useRecords';
@@ -42,12 +42,9 @@ export const useOpenSessionRows = ({ id }) =>
   useSummary(useCachedRows('grade-counts', id), useCachedRows('reject-counts', id));
 
 function useAllRows(resource, id, stems) {
-  const { records, more, loading, offline, loadMore } = useHistory(resource, { session_id: id }, { pageSize: 1000 });
-  const complete = sumStems(records) === stems;
-  useEffect(() => {
-    if (!complete && more && !loading && !offline) loadMore();
-  }, [complete, more, loading, offline, loadMore]);
-  return { records, complete, loading: !complete && more && !offline };
+  const enabled = sumStems(useCachedRows(resource, id)) !== stems;
+  const { records, loading } = useHistory(resource, { session_id: id }, { enabled, whole: true });
+  return { records, loading, complete: sumStems(records) === stems };
 }
 
 /** The same for a closed session, whose rows may have to be fetched. Until they are `complete` they must not be shown. */

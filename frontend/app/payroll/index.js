@@ -22,7 +22,7 @@ function Runs({ onAddEmployee }) {
         value: money(run.total),
         status: run.status,
       })}
-      onOpen={({ id }) => router.navigate(`/payroll/${id}`)}
+      onOpen={({ id }) => router.navigate(`/payroll/runs/${id}`)}
       onAdd={staffed ? () => router.navigate('/payroll/runs/new') : onAddEmployee}
       addTitle={staffed ? t('New pay run') : t('Add employee')}
       icon="cash-outline"

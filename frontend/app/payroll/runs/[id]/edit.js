@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, FormScreen } from '../../../components';
-import { usePayRunForm } from '../../../hooks/usePayRun';
-import { useSession } from '../../../hooks/useSession';
+import { Button, FormScreen } from '../../../../components';
+import { usePayRunForm } from '../../../../hooks/usePayRun';
+import { useSession } from '../../../../hooks/useSession';
 
 export default function PayRunFormScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams();
-  const { form, fillEmptyDays } = usePayRunForm(id, ({ record }) => router.replace(`/payroll/${record.id}`));
+  const { id = 'new' } = useLocalSearchParams();
+  const { form, fillEmptyDays } = usePayRunForm(id, ({ record }) => router.replace(`/payroll/runs/${record.id}`));
   const employees = form.optionsOf(
     'employees',
     form.record?.lines.map(({ employee_id }) => employee_id),

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay } from '../../../valueobjects/index.js';
+import { formatDay } from '../../../../../valueobjects/index.js';
 import {
   Button,
   Card,
@@ -16,10 +16,10 @@ import {
   StatusTag,
   Table,
   Text,
-} from '../../components';
-import { useMoney } from '../../hooks/useMoney';
-import { periodOf, usePayRun } from '../../hooks/usePayRun';
-import { useRecordForm } from '../../hooks/useRecordForm';
+} from '../../../../components';
+import { useMoney } from '../../../../hooks/useMoney';
+import { periodOf, usePayRun } from '../../../../hooks/usePayRun';
+import { useRecordForm } from '../../../../hooks/useRecordForm';
 
 function PayDialog({ run, onClose }) {
   const { t } = useTranslation();
@@ -70,7 +70,9 @@ export default function PayRunScreen() {
   const actions = run.status !== 'paid' && (
     <Grid min={110}>
       <Button kind="danger" title={t('Delete')} onPress={remove} />
-      {draft && <Button kind="secondary" title={t('Edit')} onPress={() => router.navigate(`/payroll/runs/${id}`)} />}
+      {draft && (
+        <Button kind="secondary" title={t('Edit')} onPress={() => router.navigate(`/payroll/runs/${id}/edit`)} />
+      )}
       <Button
         kind="green"
         title={draft ? t('Approve') : t('Mark as paid')}
