@@ -108,7 +108,9 @@ export class Store {
 
   /** Keeps rows from beyond the working set in memory, where they can be shown and edited. */
   remember(resource, rows) {
-    const fresh = rows.filter(({ id }) => !this.#gone.has(id)).map((row) => [resource, row]);
+    // A row with a queued write may hold that write already, while the cached balances do not.
+    const queued = new Set(liveEntries(this.entries).map(({ record_id }) => record_id));
+    const fresh = rows.filter(({ id }) => !this.#gone.has(id) && !queued.has(id)).map((row) => [resource, row]);
     this.#history = applyChanges(this.#history, fresh);
     this.publish();
   }

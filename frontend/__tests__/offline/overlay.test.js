@@ -151,6 +151,19 @@ test('Given history beyond the working set, when it is paged, then it can be edi
   expect(stemsOf(tablet.rows('harvests'))).toEqual([1, 2]);
 });
 
+test('Given a count whose answer was lost, when a page of history brings it, then it still shows and counts once', async () => {
+  const session = await farm.openSession();
+  const tablet = await farm.tablet();
+  await farm.countOn(tablet, session, 40);
+  tablet.link = LINKS.losesAnswers;
+  await tablet.sync();
+
+  tablet.link = LINKS.up;
+  await fetchPage(tablet.user, 'grade-counts', { session_id: session.id });
+  expect(stemsOf(tablet.rows('grade-counts'))).toEqual([40]);
+  expect(tablet.get('grading-sessions', session.id).graded).toBe(40);
+});
+
 describe('a scouting photo', () => {
   async function observeWith(bytes) {
     const tablet = await farm.tablet();
