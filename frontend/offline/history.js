@@ -2,12 +2,14 @@ import { compareText, RESOURCES } from '../../valueobjects/index.js';
 
 const PAGE = 50;
 
-/** Whether a row passes the filters of a list call: `from`, `to`, and fields that must be equal. */
+/** Whether a row passes the filters of a list call: `from`, `to`, `invoiced`, statuses, and equal fields. */
 export function matches(resource, filters, row) {
   const date = row[RESOURCES[resource].date];
   return Object.entries(filters).every(([name, value]) => {
     if (value === undefined || value === null) return true;
     if (name === 'from') return date >= value;
+    if (name === 'status') return value.split(',').includes(row.status);
+    if (name === 'invoiced') return Boolean(row.invoice_id) === value;
     if (name === 'status') return value.split(',').includes(row.status);
     if (name === 'invoiced') return String(Boolean(row.invoice_id)) === String(value);
     return name === 'to' ? date <= value : row[name] === value;

@@ -23,7 +23,7 @@ const STYLE = `
   td.number { white-space: nowrap }
   .totals td { border-top: 2px solid ${colors.primary}; font-weight: 700 }`;
 
-function table({ columns, rows, totals }) {
+function table({ columns, rows, totals }, language) {
   const line = (tag, textOf) =>
     columns
       .map(
@@ -32,7 +32,7 @@ function table({ columns, rows, totals }) {
       )
       .join('');
   const total = (column, index) =>
-    column.key in totals ? cellText(column, totals) : index === 0 ? i18n.t('Total') : '';
+    column.key in totals ? cellText(column, totals) : index === 0 ? i18n.t('Total', { lng: language }) : '';
   // The totals are not a <tfoot>, which would be repeated on every page as if it were that page's sum.
   return `<table><thead><tr>${line('th', (column) => column.title)}</tr></thead><tbody>
     ${rows.map((row) => `<tr>${line('td', (column) => cellText(column, row))}</tr>`).join('')}
@@ -44,11 +44,11 @@ const details = (pairs) =>
     .map(([label, value]) => `<dt>${escape(label)}</dt><dd>${escape(valueText(value))}</dd>`)
     .join('')}</dl>`;
 
-const section = (part) =>
+const section = (part, language) =>
   [
     part.heading && `<h2>${escape(part.heading)}</h2>`,
     part.details && details(part.details),
-    part.columns && table(part),
+    part.columns && table(part, language),
     part.note && `<p>${escape(part.note)}</p>`,
   ]
     .filter(Boolean)
@@ -56,11 +56,11 @@ const section = (part) =>
 
 /**
  * The page of every PDF. It takes only text, and escapes all of it.
- * @param {{ title: string, company: string, sections: object[] }} page
+ * @param {{ title: string, company: string, sections: object[], language?: string }} page
  *   A section has any of `heading`, `details` (as `Details`), `columns` with `rows` and `totals` (as `Table`), `note`.
  */
-export function htmlDocument({ title, company, sections }) {
-  return `<!doctype html><html lang="${i18n.language}"><head><meta charset="utf-8"><title>${escape(title)}</title>
+export function htmlDocument({ title, company, sections, language = i18n.language }) {
+  return `<!doctype html><html lang="${language}"><head><meta charset="utf-8"><title>${escape(title)}</title>
     <style>${STYLE}</style></head><body><header><h1>${escape(title)}</h1><strong>${escape(company)}</strong></header>
-    ${sections.map(section).join('')}</body></html>`;
+    ${sections.map((part) => section(part, language)).join('')}</body></html>`;
 }

@@ -64,9 +64,10 @@ function RemovalButtons({ form: { record, toggleArchived, remove } }) {
 
 /**
  * A form as a page, with Save and any refusal always in sight. `above` and `children` stand before and after the
- * fields; `remedy` goes inside a refusal; `removable={false}` leaves out Archive and Delete.
+ * fields; `summary` stays in sight above Save; `remedy` goes inside a refusal; `removable={false}` leaves out Archive
+ * and Delete.
  */
-export function FormScreen({ form, title, ui, submitTitle, above, remedy, removable = true, children }) {
+export function FormScreen({ form, title, ui, submitTitle, above, summary, remedy, removable = true, children }) {
   const { t } = useTranslation();
   useLeaveGuard(form.dirty, form.isSaved);
   if (form.missing) {
@@ -81,6 +82,7 @@ export function FormScreen({ form, title, ui, submitTitle, above, remedy, remova
       <FormProblem form={form} ui={ui}>
         {remedy}
       </FormProblem>
+      {summary}
       <SubmitButton form={form} icon="checkmark" title={submitTitle} />
     </>
   );

@@ -1,0 +1,114 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AlertStrip, Button, Card, Chips, Empty, Grid, Screen, SearchBox, Tabs } from '../../components';
+import { AdjustmentDialog } from '../../components/stock/AdjustmentDialog';
+import { StockFigures, UnclosedStrip } from '../../components/stock/StockFigures';
+import { StockGrid } from '../../components/stock/StockGrid';
+import { StockTable } from '../../components/stock/StockTable';
+import { useNames } from '../../hooks/useNames';
+import { useCan } from '../../hooks/useRecordList';
+import { useSession } from '../../hooks/useSession';
+import { useStockCells, useUnclosedStems } from '../../hooks/useStock';
+import { useStockAdjustment } from '../../hooks/useStockAdjustment';
+import { search } from '../../utils/search';
+import { stemsText, STOCK_FILTERS, stockTotals } from '../../utils/stock';
+
+function Correction({ onClose }) {
+  const adjustment = useStockAdjustment({ kind: 'correction', onSaved: onClose });
+  return <AdjustmentDialog kind="correction" adjustment={adjustment} onClose={onClose} />;
+}
+
+function StockList({ cells }) {
+  const { t } = useTranslation();
+  const { show } = useLocalSearchParams();
+  const { optionsOf } = useNames();
+  const [query, setQuery] = useState('');
+  const [view, setView] = useState('list');
+  const filter = Object.hasOwn(STOCK_FILTERS, show) ? show : 'current';
+  const found = search(cells, query, ({ name }) => name);
+  const shown = found.filter(STOCK_FILTERS[filter]);
+  const totals = stockTotals(shown);
+  const counted = (value, label) => ({ value, label, count: found.filter(STOCK_FILTERS[value]).length });
+  const filters = [
+    counted('current', t('Current')),
+    counted('available', t('Available')),
+    counted('short', t('Short')),
+    counted('old', t('Old')),
+    counted('requested', t('Requested')),
+    counted('all', t('With sold out')),
+  ];
+  const views = [
+    { value: 'list', label: t('All figures') },
+    { value: 'grid', label: t('Variety × grade') },
+  ];
+  const table = {
+    cells: shown,
+    empty: t('No stock matches this search and filter.'),
+    onOpen: ({ id }) => router.navigate(`/stock/${id}`),
+  };
+  const gradeIds = shown.map(({ grade_id }) => grade_id);
+  return (
+    <>
+      <StockFigures figures={totals} />
+      <Grid min={320}>
+        <SearchBox value={query} onChange={setQuery} />
+        <Tabs options={views} value={view} onChange={setView} />
+      </Grid>
+      <Chips
+        label={t('Show')}
+        options={filters}
+        value={filter}
+        onChange={(value) => router.setParams({ show: value })}
+      />
+      <Card flush>
+        {view === 'list' ? (
+          <StockTable key={filter + query} {...table} totals={totals} />
+        ) : (
+          <StockGrid {...table} grades={optionsOf('grades', gradeIds)} />
+        )}
+      </Card>
+    </>
+  );
+}
+
+export default function StockRoute() {
+  const { t } = useTranslation();
+  const { company } = useSession();
+  const cells = useStockCells();
+  const unclosed = useUnclosedStems();
+  const mayAdjust = useCan()('graded-adjustments');
+  const [correcting, setCorrecting] = useState(false);
+  const { old } = stockTotals(cells);
+  const openGrading = () => router.navigate('/grading');
+  return (
+    <Screen title={t('Graded stock')}>
+      {old > 0 && (
+        <AlertStrip
+          tone="amber"
+          text={t('Past the {{days}}-day limit: {{stems}}.', { days: company.max_age_days, stems: stemsText(old) })}
+          onPress={() => router.navigate('/stock/discard-old')}
+        />
+      )}
+      <UnclosedStrip stems={unclosed} onPress={openGrading} />
+      {cells.length > 0 ? (
+        <StockList cells={cells} />
+      ) : (
+        <Card>
+          <Empty icon="snow" hint={t('No graded stock yet. Stems arrive here when a grading session is closed.')}>
+            <Button icon="keypad" title={t('Go to grading')} onPress={openGrading} />
+          </Empty>
+        </Card>
+      )}
+      {mayAdjust && (
+        <Button
+          kind="secondary"
+          icon="create-outline"
+          title={t('Enter a stock count')}
+          onPress={() => setCorrecting(true)}
+        />
+      )}
+      {correcting && <Correction onClose={() => setCorrecting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { fields as f, gradedStockId, Refusal, RESOURCES, stockFigures, sumStems } from '../../valueobjects/index.js';
+import { toast, toastSaved } from '../utils/feedback';
+import { useGoBack } from '../utils/navigation';
+import { STOCK_FILTERS } from '../utils/stock';
+import { useNames } from './useNames';
+import { useCan } from './useRecordList';
+import { useStockCells } from './useStock';
+import { useFormInput, useTypedForm } from './useTypedForm';
+import { useWrites } from './useWrites';
+
+const { variety_id, grade_id, reason } = RESOURCES['graded-adjustments'].fields;
+const FIELDS = { reason, lines: f.lines({ variety_id, grade_id, stems: f.whole(0, f.MAX_STEMS) }, Infinity) };
+
+/** One discard for every cell with old stems, filled in. A row's `short` is what its orders would then lack. */
+export function useOldStockDiscard() {
+  const { t } = useTranslation();
+  const writes = useWrites();
+  const { nameOf } = useNames();
+  const goBack = useGoBack();
+  const forbidden = !useCan()('graded-adjustments');
+  const liveCells = useStockCells();
+  // Once the discards are queued nothing is old any more, but the sheet must stay until they are answered.
+  const [sentFrom, setSentFrom] = useState(null);
+  const cells = sentFrom ?? liveCells;
+
+  async function send({ lines, reason: why }) {
+    const discards = lines
+      .filter(({ stems }) => stems > 0)
+      .map((line) => ({
+        resource: 'graded-adjustments',
+        action: 'create',
+        input: { ...line, kind: 'discard', stems: -line.stems, reason: why },
+      }));
+    if (discards.length === 0) throw new Refusal('invalid', 'Every line is 0, so there is nothing to discard.');
+    setSentFrom(cells);
+    return writes.several(discards).finally(() => setSentFrom(null));
+  }
+
+  const form = useTypedForm({
+    nameOf,
+    forbidden,
+    readOnly: forbidden,
+    fields: FIELDS,
+    initial: {
+      reason: t('Too old'),
+      lines: cells.filter(STOCK_FILTERS.old).map((cell) => ({ ...cell, stems: cell.old })),
+    },
+    send,
+    onSaved(results) {
+      if (results.some(({ refusal }) => refusal)) toast(t('Some discards were refused. See them under Sync.'), 'amber');
+      else toastSaved(results[0], t('Stems discarded.'));
+      goBack();
+    },
+  });
+
+  const byId = new Map(cells.map((cell) => [cell.id, cell]));
+  const rows = useFormInput(form).lines.map((line) => {
+    const cell = byId.get(gradedStockId(line));
+    const stems = FIELDS.lines.fields.stems.schema.safeParse(line.stems).data ?? 0;
+    return { ...cell, stems, short: cell.allocated && stockFigures(cell.on_hand - stems, cell.allocated).short };
+  });
+  return { form, rows, total: sumStems(rows) };
+}

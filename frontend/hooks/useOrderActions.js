@@ -1,0 +1,83 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm, toastSaved } from '../utils/feedback';
+import { useGoBack } from '../utils/navigation';
+import { useAttention } from './useAttention';
+import { useWrites } from './useWrites';
+
+/** The next step's button stands where the last one's did, so a double tap would take two steps. */
+const DOUBLE_TAP_MS = 600;
+
+/**
+ * What can be done to an order. `shortage` is the refusal of a confirmation that has just been tried, and `refused`
+ * holds the changes that the server turned down later, after they had waited on the tablet.
+ */
+export function useOrderActions(id) {
+  const { t } = useTranslation();
+  const writes = useWrites();
+  const goBack = useGoBack();
+  const attention = useAttention('orders');
+  const [shortage, setShortage] = useState(null);
+  const [justMoved, setJustMoved] = useState(false);
+  const refused = attention.entries.filter(({ record_id }) => record_id === id);
+
+  useEffect(() => {
+    if (!justMoved) return undefined;
+    const timer = setTimeout(() => setJustMoved(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [justMoved]);
+
+  /** With `lines`, the order is first cut down to them. */
+  async function allocate(lines) {
+    const write = (action, input) => ({ resource: 'orders', id, action, input });
+    try {
+      const results = await writes.several([...(lines ? [write('update', { lines })] : []), write('confirm')]);
+      setShortage(null);
+      setJustMoved(true);
+      toastSaved(results.at(-1), t('Order confirmed. Its stems are allocated.'));
+    } catch (error) {
+      if (!error.shortfalls) throw error;
+      setShortage(error);
+      return;
+    }
+    const overtaken = refused.filter(({ action, holds }) => action === 'confirm' && !holds);
+    if (overtaken.length) await attention.discard(overtaken.map((entry) => entry.id));
+  }
+
+  async function act(action, done, question) {
+    if (question && !(await confirm({ ...question, cancel: t('Keep it') }))) return;
+    toastSaved(await writes.act('orders', id, action), done);
+    setJustMoved(true);
+  }
+
+  async function remove() {
+    const question = { title: t('Delete this order?'), message: t('This cannot be undone.'), action: t('Delete') };
+    if (!(await confirm({ ...question, danger: true }))) return;
+    toastSaved(await writes.remove('orders', id), t('Deleted.'));
+    goBack();
+  }
+
+  return {
+    refused,
+    shortage,
+    justMoved,
+    allocate,
+    remove,
+    dismissShortage: () => setShortage(null),
+    pack: () => act('pack', t('Order packed.')),
+    deliver: () => act('deliver', t('Order delivered.')),
+    release: () =>
+      act('release', t('Stems released.'), {
+        title: t('Release the stems?'),
+        message: t('The order goes back to requested, and its stems can be sold to others.'),
+        action: t('Release stems'),
+      }),
+    cancel: () =>
+      act('cancel', t('Order cancelled.'), {
+        title: t('Cancel this order?'),
+        message: t('Any stems that it holds are freed. A cancelled order cannot be reopened.'),
+        action: t('Cancel order'),
+        danger: true,
+      }),
+  };
+}
