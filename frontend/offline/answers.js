@@ -1,5 +1,5 @@
 // What the server's answer does to the queue and the cache. Everything here runs within `store.change`.
-import { dependantsOf, heldIds, liveEntries } from './dependants.js';
+import { dependantsOf, heldIds, liveEntries, sameRecord } from './dependants.js';
 import { noticesFor } from './notices.js';
 
 /** Refusals that will not go away by themselves. Anything else is sent again. */
@@ -38,7 +38,7 @@ function needless({ queue: { entries }, cache, awaited }) {
     if (state !== 'refused' || awaited.has(write_id)) return [];
     if (action === 'close') return cache.tables[resource]?.get(record_id)?.status === 'closed' ? entry : [];
     if (action !== 'create' || holds.length === 0) return [];
-    const later = entries.filter((other) => other.record_id === record_id && holds.includes(other.id));
+    const later = entries.filter((other) => sameRecord(other, entry) && holds.includes(other.id));
     return later.some((other) => other.action === 'delete') ? [entry, ...later] : [];
   });
 }

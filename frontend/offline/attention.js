@@ -1,5 +1,6 @@
 // What a user can do about the entries that the server refused.
 import { firstOpenBatch, groupBy, Refusal, RESOURCES, sessionId } from '../../valueobjects/index.js';
+import { sameRecord } from './dependants.js';
 import { draftEntry } from './drafts.js';
 import { layWrite } from './effects.js';
 
@@ -12,7 +13,7 @@ export const isLateRow = ({ state, action, error }) =>
 const refusedAmong = (store, ids) => store.entries.filter(({ id, state }) => state === 'refused' && ids.includes(id));
 
 const heldOnSameRecord = (store, entry) =>
-  store.entries.filter(({ id, record_id }) => record_id === entry.record_id && entry.holds.includes(id));
+  store.entries.filter((other) => sameRecord(other, entry) && entry.holds.includes(other.id));
 
 const waitingAgain = ({ error, holds, ...entry }) => ({ ...entry, state: 'waiting' });
 

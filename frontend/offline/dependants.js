@@ -4,10 +4,13 @@ const mentions = (value, id) =>
   value === id ||
   (typeof value === 'object' && value !== null && Object.values(value).some((part) => mentions(part, id)));
 
+/** An id is unique only within its resource: a count that is turned into a reject keeps its id. */
+export const sameRecord = (a, b) => a.record_id === b.record_id && a.resource === b.resource;
+
 /** Whether `later` would mean something else, or nothing, if it were sent without `earlier`. */
 export function dependsOn(later, earlier) {
   if (earlier.action === 'photo') return false;
-  if (later.record_id === earlier.record_id || later.replaces === earlier.id) return true;
+  if (sameRecord(later, earlier) || later.replaces === earlier.id) return true;
   if (later.action === 'close') return sessionsOf(earlier).includes(later.record_id);
   // A row made after a reopen, or stock made after a close, is left for the server to judge.
   return earlier.action === 'create' && mentions(later.body, earlier.record_id);

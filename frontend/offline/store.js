@@ -110,7 +110,9 @@ export class Store {
   remember(resource, rows) {
     // A row with a queued write may hold that write already, while the cached balances do not.
     const queued = new Set(liveEntries(this.entries).map(({ record_id }) => record_id));
-    const fresh = rows.filter(({ id }) => !this.#gone.has(id) && !queued.has(id)).map((row) => [resource, row]);
+    const fresh = rows
+      .filter(({ id }) => !this.#gone.has(resource + id) && !queued.has(id))
+      .map((row) => [resource, row]);
     this.#history = applyChanges(this.#history, fresh);
     this.publish();
   }
@@ -118,7 +120,7 @@ export class Store {
   /** Brings the remembered rows up to date with a pull. */
   refreshHistory({ changes, reset }) {
     if (reset) this.#gone.clear();
-    for (const [, row] of changes) if (row.deleted) this.#gone.add(row.id);
+    for (const [resource, row] of changes) if (row.deleted) this.#gone.add(resource + row.id);
     const relevant = changes.filter(([resource, { id }]) => this.#history[resource]?.has(id));
     this.#history = applyChanges(reset ? {} : this.#history, relevant);
   }

@@ -10,7 +10,9 @@ function packed(body) {
   const json = JSON.stringify(body);
   const headers = { 'Content-Type': 'application/json' };
   if (json.length < GZIP_FROM_CHARS) return { data: json, headers };
-  return { data: gzipSync(strToU8(json), { mtime: 0 }).buffer, headers: { ...headers, 'Content-Encoding': 'gzip' } };
+  // React Native gzips a text body that has this header by itself, and on Android drops the header from any other body.
+  const data = globalThis.navigator?.product === 'ReactNative' ? json : gzipSync(strToU8(json), { mtime: 0 }).buffer;
+  return { data, headers: { ...headers, 'Content-Encoding': 'gzip' } };
 }
 
 function toDataUri({ data, headers }) {

@@ -138,6 +138,26 @@ describe('a refusal that comes later', () => {
     expect(tablet.state).toMatchObject({ pending: 0, attention: 0 });
   });
 
+  test('Given a late count that was turned into a reject, when it syncs, then only the reject waits to be moved', async () => {
+    const session = await farm.openSession();
+    tablet = await farm.tablet();
+    const { id } = await farm.countOn(tablet, session, 40);
+    const reject = {
+      id,
+      session_id: session.id,
+      variety_id: farm.variety.id,
+      reason_id: farm.reasons[0].id,
+      stems: 40,
+    };
+    await tablet.submit([{ resource: 'grade-counts', action: 'delete', id }, create('reject-counts', reject)], {
+      wait: false,
+    });
+    await farm.admin.act('grading-sessions', session, 'close');
+    await tablet.sync();
+    expect(tablet.refused).toMatchObject([{ resource: 'reject-counts', movable: true }]);
+    expect(tablet.state.pending).toBe(0);
+  });
+
   test('Given late counts for last week, whose batches have left the cache, when moved, then they skip every closed one', async () => {
     const session = await farm.openSession(daysAgo(8));
     tablet = await farm.tablet();
