@@ -13,7 +13,7 @@ import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { colors, space } from '../theme';
 
-const LAST_ENTRIES = 8;
+const LAST_ENTRIES = 10;
 // After an Undo the next row slides under the finger, where the second half of a double tap would take it too.
 const DOUBLE_TAP_MS = 500;
 

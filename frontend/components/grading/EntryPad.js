@@ -93,6 +93,8 @@ export function EntryPad({ rejects, variety, options, stems, bunchSize, onBunchS
     [t, take, onAdd, varietyId, rejects, size, offColour],
   );
 
+  const many = rejects || options.length > 8;
+  const stacked = phone && many;
   const hint = rejects
     ? t('Type the stems, then tap the reason.')
     : loose
@@ -119,16 +121,16 @@ export function EntryPad({ rejects, variety, options, stems, bunchSize, onBunchS
           </View>
         </Row>
       )}
-      <View style={phone ? styles.stacked : styles.beside}>
-        <Keypad onKey={onKey} style={!phone && styles.keypad} />
+      <View style={stacked ? styles.stacked : [styles.beside, phone ? styles.tight : styles.fill]}>
+        <Keypad onKey={onKey} style={!stacked && styles.fill} />
         <Tiles
           options={options}
           stems={stems}
-          columns={rejects || phone || options.length > 8 ? 3 : 2}
+          columns={many ? 3 : 2}
           tone={rejects ? 'red' : 'main'}
           large={!rejects}
           onPress={save}
-          style={!phone && styles.tiles}
+          style={!stacked && (phone ? styles.fill : styles.tiles)}
         />
       </View>
     </View>
@@ -148,8 +150,9 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   sum: { alignItems: 'flex-end' },
   colour: { marginLeft: 'auto' },
-  beside: { flex: 1, flexDirection: 'row', gap: space.lg },
+  tight: { gap: space.sm },
+  beside: { flexDirection: 'row', gap: space.lg },
   stacked: { gap: space.sm },
-  keypad: { flex: 4 },
-  tiles: { flex: 5 },
+  fill: { flex: 1 },
+  tiles: { flex: 1.3 },
 });

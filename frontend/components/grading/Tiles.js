@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../valueobjects/index.js';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
-import { radius, space, tones } from '../theme';
+import { radius, space, tones, useLayout } from '../theme';
 
 const Tile = memo(function Tile({ value, label, stems, tone, large, onPress }) {
+  const { phone } = useLayout();
   return (
     <Tap label={label} onPress={() => onPress(value)} style={[styles.tile, { backgroundColor: tones[tone].strong }]}>
       <Text
@@ -13,7 +14,7 @@ const Tile = memo(function Tile({ value, label, stems, tone, large, onPress }) {
         tone="white"
         align="center"
         numberOfLines={3}
-        style={large && label.length > 7 && styles.long}
+        style={large && (phone || label.length > 7) && styles.long}
       >
         {label}
       </Text>
@@ -32,17 +33,19 @@ export function Tiles({ options, stems = {}, columns, style, ...tile }) {
     Array.from({ length: columns }, (_, column) => options[row * columns + column]),
   );
   return (
-    <ScrollView style={style} contentContainerStyle={styles.tiles}>
-      {rows.map((row, index) => (
-        <View key={index} style={styles.row}>
-          {row.map((option, column) => (
-            <View key={option?.value ?? column} style={styles.slot}>
-              {option && <Tile value={option.value} label={option.label} stems={stems[option.value]} {...tile} />}
-            </View>
-          ))}
-        </View>
-      ))}
-    </ScrollView>
+    <View style={style}>
+      <ScrollView contentContainerStyle={styles.tiles}>
+        {rows.map((row, index) => (
+          <View key={index} style={styles.row}>
+            {row.map((option, column) => (
+              <View key={option?.value ?? column} style={styles.slot}>
+                {option && <Tile value={option.value} label={option.label} stems={stems[option.value]} {...tile} />}
+              </View>
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+    </View>
   );
 }
 
