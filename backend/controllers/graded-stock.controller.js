@@ -9,6 +9,10 @@ export class GradedStockController {
     return toCommand(request, GradedStockService.saveAndPost);
   }
 
+  static deleteWithBalances(request) {
+    return toCommand(request, GradedStockService.deleteWithBalances);
+  }
+
   static async movements(req, res) {
     res.json(await GradedStockService.movements(req.user, pathId(req.params.id), parseInput(pagingSchema, req.query)));
   }

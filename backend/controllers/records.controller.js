@@ -10,7 +10,7 @@ const anyOf = (options) => ({
   schema: z
     .string('Choose one from the list.')
     .transform((text) => text.split(','))
-    .pipe(z.array(f.choice(options).schema)),
+    .refine((chosen) => chosen.every((option) => options.includes(option)), 'Choose one from the list.'),
 });
 
 /** What a list can be filtered by besides its parents, dates and status. */

@@ -16,7 +16,8 @@ export class SyncController {
     const { writes, cursor, limit } = parseInput(syncSchema, req.body ?? {});
     if (writes.length > LIMITS.syncWrites) throw new Refusal('too_large', 'A sync takes at most 1,000 writes.');
     const commands = writes.map((write) => {
-      const { write_id, method, path, body = {} } = write ?? {};
+      const { write_id, method, path } = write ?? {};
+      const body = write?.body ?? {};
       return commandFor(req.user, method, path, isObject(body) && write_id ? { ...body, write_id } : body);
     });
     const { outcomes, ...pulled } = await SyncService.exchange(req.user, { commands, cursor, limit });

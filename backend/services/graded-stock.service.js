@@ -27,6 +27,15 @@ export class GradedStockService {
     return record;
   }
 
+  /** Deletes an unused variety or grade, and its balances, which are then empty. */
+  static async deleteWithBalances(write) {
+    const { work, resource, id } = write;
+    await RecordsService.save(write);
+    const where = resource.name === 'grades' ? { grade_id: id } : { variety_id: id };
+    for (const stock of await work.find('graded-stock', { where })) work.remove('graded-stock', stock.id);
+    return null;
+  }
+
   /** Moves the balances by the difference between the write's record as it was and as it is. */
   static async post({ work, resource, id: ref_id, current, context: { at } }, record) {
     const changes = gradedChanges(resource.name, current, record);

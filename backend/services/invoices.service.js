@@ -1,4 +1,4 @@
-import { invoiceNumber, withPayment } from '../../valueobjects/index.js';
+import { invoiceNumber, latestOf, withPayment } from '../../valueobjects/index.js';
 import { RecordsService } from './records.service.js';
 
 export class InvoicesService {
@@ -27,10 +27,12 @@ export class InvoicesService {
     const pay = ({ invoice_id, date }, amount) =>
       work.put('invoices', withPayment(work.peek('invoices', invoice_id), amount, date));
     if (current) {
-      pay(current, -current.amount);
-      // An invoice that owes again returns to the tablets, which have dropped its other payments.
       const siblings = await work.find('payments', { where: { invoice_id: current.invoice_id } });
-      for (const other of siblings) if (other.id !== current.id) work.put('payments', other);
+      const others = siblings.filter(({ id }) => id !== current.id);
+      const last_paid_on = latestOf(...others.map(({ date }) => date));
+      work.put('invoices', { ...pay(current, -current.amount), last_paid_on });
+      // An invoice that owes again returns to the tablets, which have dropped its other payments.
+      for (const other of others) work.put('payments', other);
     }
     if (payment) pay(payment, payment.amount);
     return payment;

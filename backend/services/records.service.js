@@ -37,9 +37,13 @@ async function requireUnique(work, { name, unique: { field, keyOf, message } }, 
     throw new Refusal('duplicate', message, { fields: { [field]: message } });
 }
 
+// Nobody can delete a balance, so the empty one that a corrected miscount leaves behind must block nothing.
+const COUNTS_AS_USE = { 'graded-stock': { on_hand: { [Op.ne]: 0 } } };
+
 async function requireUnused(work, name, id) {
   for (const { from, column, to, inList } of ASSOCIATIONS) {
-    if (to === name && (await work.exists(from, { [column]: inList ? { [Op.substring]: id } : id }))) {
+    const where = { [column]: inList ? { [Op.substring]: id } : id, ...COUNTS_AS_USE[from] };
+    if (to === name && (await work.exists(from, where))) {
       throw new Refusal('in_use', 'Other records refer to this, so it cannot be deleted.', { used_by: from });
     }
   }

@@ -6,7 +6,10 @@ import { invalid } from './refusal.js';
 
 export const MAX_AMOUNT = 100_000_000_000;
 
-const DECIMALS_BY_CURRENCY = new Map(currencyCodes.data.map(({ code, digits }) => [code, digits]));
+// Amounts are stored to three decimals. The two ISO codes with four are index units, which nobody pays in.
+const DECIMALS_BY_CURRENCY = new Map(
+  currencyCodes.data.filter(({ digits }) => digits <= 3).map(({ code, digits }) => [code, digits]),
+);
 
 export const isCurrency = (code) => DECIMALS_BY_CURRENCY.has(code);
 export const currencyDecimals = (currency) => DECIMALS_BY_CURRENCY.get(currency);

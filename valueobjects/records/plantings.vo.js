@@ -28,9 +28,10 @@ function start({ stage, planted_on, stage_changed_on }, { at, today }) {
   return { ...withStages([...earlier, { stage, date }]), uprooted_at: stage === 'uprooted' ? at : null };
 }
 
-/** The first stage starts on the planting date, and moves with it. */
-function settle({ stages: [first, ...later], planted_on }, before, { today }) {
+/** The first stage starts on the planting date, and moves with it. An uprooting keeps its date. */
+function settle({ stages, planted_on }, before, { today }) {
   if (!before || before.planted_on === planted_on) return;
+  const [first, ...later] = stages[0].stage === 'uprooted' ? [{ stage: 'planted' }, ...stages] : stages;
   if (later.length && planted_on > later[0].date)
     throw invalid({ planted_on: 'This cannot be after a later stage began.' });
   if (first.stage !== 'planted' && planted_on > today) throw invalid({ planted_on: 'This cannot be after today.' });
