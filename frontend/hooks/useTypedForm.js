@@ -72,7 +72,8 @@ export function useTypedForm({ fields, initial, suggest, send, onSaved, ...rest 
     saving: isSubmitting,
     isSaved: () => saved.current,
     submitWith,
-    submit: () => submitWith(send, onSaved),
+    /** A screen stays tappable while it slides away, so what was saved is not sent again until it is changed. */
+    submit: async () => saved.current || submitWith(send, onSaved),
     /** What is typed now, as values. */
     read: () => fromTyped(fields, form.getValues()),
     /** Sets one field, such as `lines.0.stems`, as if it had been typed. */
@@ -87,7 +88,10 @@ export function useTypedForm({ fields, initial, suggest, send, onSaved, ...rest 
       form.reset({ ...form.getValues(), ...toTyped(given, values, suggest) }, { keepDefaultValues: true });
     },
     /** Starts afresh, for the next entry. */
-    clear: () => form.reset(JSON.parse(start)),
+    clear() {
+      saved.current = false;
+      form.reset(JSON.parse(start));
+    },
   };
 }
 
