@@ -111,7 +111,7 @@ test('Given an invitation, when its code is used, then the user works in that ro
   await expect(title(tablet)).toHaveText('Sign in');
 });
 
-test('Check 11: Given a scout, when they look for Finance, then it is in no menu, and a guarded address is refused', async ({
+test('Check 11: Given a scout, when they look for Finance, then it is in no menu and its address is refused', async ({
   page,
   admin,
 }) => {
@@ -119,8 +119,10 @@ test('Check 11: Given a scout, when they look for Finance, then it is in no menu
   await expect(button(page, 'Scouting')).toBeVisible();
   for (const hidden of ['Finance', 'Payroll', 'Invoices']) await expect(button(page, hidden)).toHaveCount(0);
 
-  await page.goto('/setup/users');
-  await expect(text(page, 'Your role cannot open this.')).toBeVisible();
+  for (const path of ['/finance', '/payroll', '/invoices', '/setup/users']) {
+    await page.goto(path);
+    await expect(text(page, 'Your role cannot open this.')).toBeVisible();
+  }
 });
 
 test('Given Kiswahili is chosen, when the page is reloaded, then labels and errors are still in Kiswahili', async ({
