@@ -36,7 +36,11 @@ const BODIES = {
     stems_per_plant_week: 0.575,
   }),
   harvests: ({ planting }) => ({ planting_id: planting.id, date: today(), stems: 420 }),
-  'grading-sessions': ({ farm }) => ({ farm_id: farm.id, date: daysAgo(1), batch: (++count % 1000) + 1 }),
+  'grading-sessions': ({ farm }) => ({
+    farm_id: farm.id,
+    batch: (++count % 1000) + 1,
+    date: daysAgo(1 + Math.floor(count / 1000)),
+  }),
   'grade-counts': async (farm) => ({ ...(await sessionRow(farm)), ...farm.cell, bunch_size: 10, colour_ok: false }),
   'reject-counts': async (farm) => ({ ...(await sessionRow(farm)), reason_id: farm.reasons[0].id }),
   'graded-adjustments': ({ cell }) => ({ ...cell, kind: 'correction', stems: 100, date: today(), reason: 'Recount' }),
