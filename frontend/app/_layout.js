@@ -6,6 +6,7 @@ import { Gate } from '../components/shell/Gate';
 import { Header } from '../components/shell/Header';
 import { Providers } from '../components/shell/Providers';
 import { FirstSync } from '../components/sync/FirstSync';
+import { useOnline } from '../hooks/useEngine';
 import { useLanguageReady } from '../hooks/useLanguageReady';
 import { useSession } from '../hooks/useSession';
 import { useSignOut } from '../hooks/useSignOut';
@@ -18,7 +19,7 @@ const FIRST_SCREENS = ['index', 'sign-in'];
 
 function ScreenHeader({ route, options }) {
   const { status } = useSession();
-  const { online } = useSyncState();
+  const online = useOnline();
   const goBack = useGoBack();
   const onBack = FIRST_SCREENS.includes(route.name) ? undefined : goBack;
   return <Header title={options.title} onBack={onBack} offline={status === 'signedIn' && !online} />;

@@ -18,3 +18,6 @@ export function useEngineParts(select) {
     return last.current;
   });
 }
+
+/** Whether the server answered the last request. */
+export const useOnline = () => useEngine((user) => user?.sync.online ?? true);

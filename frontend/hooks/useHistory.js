@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { LIMITS } from '../../valueobjects/index.js';
 import { fetchPage, matches, newestFirst } from '../offline/history.js';
 import { engine } from './engine';
-import { useEngine, useEngineParts } from './useEngine';
+import { useEngineParts, useOnline } from './useEngine';
 import { useRecords } from './useRecords';
 
 const START = { ids: [], next: undefined, more: true, loading: true, offline: false, error: null };
@@ -22,7 +22,7 @@ export function useHistory(resource, filters = {}, { enabled = true, whole = fal
   const key = resource + query;
   const [saved, setSaved] = useState(null);
   const { ids, next, more, loading, offline, error } = !enabled ? IDLE : saved?.key === key ? saved : START;
-  const online = useEngine((user) => user?.sync.online ?? false);
+  const online = useOnline();
 
   // A page is wanted whenever `loading` is set, or the last one failed and the connection is back.
   const wanted = loading || (offline && online);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { engine } from './engine';
-import { useEngine } from './useEngine';
+import { useOnline } from './useEngine';
 
 /**
  * An observation's photo as a URI: the one that waits on this tablet (`pending`), or else the stored one.
@@ -9,7 +9,7 @@ import { useEngine } from './useEngine';
 export function usePhoto(observation) {
   const { pending_photo: waiting, photo_path: path } = observation ?? {};
   const source = waiting ?? path;
-  const online = useEngine((user) => user?.sync.online ?? false);
+  const online = useOnline();
   const [saved, setSaved] = useState(null);
   const found = source && saved?.source === source ? saved : null;
   const uri = found?.uri ?? null;

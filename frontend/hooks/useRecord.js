@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { fetchRecord } from '../offline/history.js';
 import { engine } from './engine';
-import { useEngine } from './useEngine';
+import { useEngine, useOnline } from './useEngine';
 
 /**
  * One record, and why it is not there if it is not: still `loading`, out of reach while `offline`, or `missing`.
@@ -9,7 +9,7 @@ import { useEngine } from './useEngine';
  */
 export function useRecordState(resource, id) {
   const record = useEngine((user) => (id ? user?.store.view.get(resource, id) : undefined));
-  const online = useEngine((user) => user?.sync.online ?? false);
+  const online = useOnline();
   const [failed, setFailed] = useState(null);
   const wanted = Boolean(id) && !record;
   const key = `${resource}/${id}/${online}`;

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { REPORTS } from '../../valueobjects/index.js';
 import { engine } from './engine';
-import { useEngine, useEngineParts } from './useEngine';
+import { useEngineParts, useOnline } from './useEngine';
 
 /** On a busy farm the data changes with every sync, and each answer costs the farm money. */
 const REFRESH_AT_MOST_EVERY_MS = 15_000;
@@ -21,7 +21,7 @@ export function useReport(name, params) {
   const [saved, setSaved] = useState(null);
   const state = saved?.key === key ? saved : null;
   const focused = useIsFocused();
-  const online = useEngine((user) => user?.sync.online ?? false);
+  const online = useOnline();
   const sources = useEngineParts((user) => REPORTS[name].sources.map((resource) => user?.store.cache.tables[resource]));
   const asked = useRef({});
 

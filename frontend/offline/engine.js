@@ -9,7 +9,11 @@ import { Sync } from './sync.js';
 import { atMost } from './waiting.js';
 
 const FIRST_SYNC_WAIT_MS = 3000;
+const CLOCK_JITTER_MS = 60_000;
 const SIGN_OUT_WAIT_MS = 15_000;
+
+const noServerAddress = () =>
+  invalid({ serverUrl: 'Enter the address of your server, such as https://farm.example.com.' });
 
 /**
  * @typedef {object} Device All that the engine knows of its platform; see `platform/` for each part.
@@ -38,6 +42,7 @@ export class Engine {
   #listeners = new Set();
   #turns = new Mutex();
   #foreground = false;
+  #lastIdAt = 0;
 
   /** @param {(server: { serverUrl: string, token?: string }) => object} connect makes the API module */
   constructor(device, connect) {
@@ -52,7 +57,13 @@ export class Engine {
     return () => this.#listeners.delete(listener);
   };
 
-  newId = () => uuidV7({ msecs: (this.user?.clock ?? this.#device).now(), random: this.#device.randomBytes(16) });
+  /** Ids sort in the order in which they were made, even when a sync has just set the clock back a little. */
+  newId = () => {
+    const now = (this.user?.clock ?? this.#device).now();
+    const behind = this.#lastIdAt - now;
+    this.#lastIdAt = behind >= 0 && behind < CLOCK_JITTER_MS ? this.#lastIdAt + 1 : now;
+    return uuidV7({ msecs: this.#lastIdAt, random: this.#device.randomBytes(16) });
+  };
 
   /** Takes up the sign-in that the device holds, if any. */
   start = () =>
@@ -94,7 +105,7 @@ export class Engine {
     const address = typed.trim().replace(/(\/api)?\/*$/i, '');
     const url = address.includes('://') ? address : `https://${address}`;
     if (!/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i.test(url)) {
-      throw invalid({ serverUrl: 'Enter the address of your server, such as https://farm.example.com.' });
+      throw noServerAddress();
     }
     this.serverUrl = url.replace(/^\w+:\/\/[^/]+/, (origin) => origin.toLowerCase());
     await this.#device.storage.write({ set: [[SERVER_URL_KEY, this.serverUrl]] });
@@ -104,8 +115,7 @@ export class Engine {
   #enter(call, body) {
     return this.#turns.runExclusive(async () => {
       const { serverUrl } = this;
-      if (!serverUrl)
-        throw invalid({ serverUrl: 'Enter the address of your server, such as https://farm.example.com.' });
+      if (!serverUrl) throw noServerAddress();
       const signIn = { ...(await this.#connect({ serverUrl })[call](body)), serverUrl };
       await this.#close();
       // The same user keeps their cache after an expired token, which saves fetching it all again.

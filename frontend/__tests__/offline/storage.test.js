@@ -141,3 +141,11 @@ test('Given two tabs, when both enter and both sync at once, then each entry is 
     expect(stemsOn(rows).sort((a, b) => a - b)).toEqual(upTo(20));
   }
 });
+
+test('Given a clock that is set back a little between entries, then their ids still sort in the order of entry', async () => {
+  for (const stems of upTo(20)) {
+    tablet.clockError = 5000 - (stems % 2) * 3000;
+    await tablet.create('harvests', harvest(stems));
+  }
+  expect(stemsOn([...tablet.rows('harvests')].sort((a, b) => (a.id < b.id ? -1 : 1)))).toEqual(upTo(20));
+});
