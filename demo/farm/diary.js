@@ -28,7 +28,10 @@ export class Diary {
 
   /** Today's hours that have not yet come count as now. */
   setTime(time) {
-    const instant = instantIn(this.timeZone, this.day, time);
+    this.#moveTo(instantIn(this.timeZone, this.day, time));
+  }
+
+  #moveTo(instant) {
     this.at = instant < this.#now ? instant : this.#now;
   }
 
@@ -60,6 +63,7 @@ export class Diary {
   act(name, { id }, verb, body) {
     const write_id = this.chance.idAt(this.at);
     this.#writes.push({ write_id, ...requestFor(name, verb, id), body: { ...body, updated_at: this.at } });
+    this.#moveTo(new Date(Date.parse(this.at) + this.chance.whole(1, 2000)).toISOString());
   }
 
   /** A list as the server has it after everything so far. */

@@ -1,6 +1,7 @@
 import { chmodSync, closeSync, mkdirSync, openSync } from 'node:fs';
+import { promisify } from 'node:util';
 import { Mutex } from 'async-mutex';
-import { BaseError, QueryTypes, Sequelize, Transaction } from 'sequelize';
+import { BaseError, DatabaseError, QueryTypes, Sequelize, Transaction } from 'sequelize';
 import { createSqliteDriver } from './sqlite-driver.js';
 
 const COMMON = { logging: false, define: { timestamps: false, freezeTableName: true } };
@@ -70,3 +71,24 @@ export const readSnapshot = (work) =>
   sequelize.transaction(isSqlite() ? {} : { isolationLevel: REPEATABLE_READ }, work);
 
 export const select = (sql, options) => sequelize.query(sql, { type: QueryTypes.SELECT, raw: true, ...options });
+
+const LOCK_CLAUSES = { [Transaction.LOCK.UPDATE]: ' FOR UPDATE', [Transaction.LOCK.SHARE]: ' LOCK IN SHARE MODE' };
+
+/**
+ * Runs SQL with `?` values as a cached statement on one of Sequelize's connections. It is for the reads by id and the
+ * saves that every request makes, where building a Sequelize query costs several times what running it does.
+ * @returns {Promise<object[]>} the rows, if it is a SELECT
+ */
+export async function runPrepared(sql, values, { transaction, lock } = {}) {
+  const pool = sequelize.connectionManager;
+  const connection = transaction?.connection ?? (await pool.getConnection());
+  try {
+    // SQLite has no row locks: its one writer holds the whole database.
+    if (isSqlite()) return connection.runPrepared(sql, values);
+    return await promisify(connection.execute.bind(connection))(sql + (LOCK_CLAUSES[lock] ?? ''), values);
+  } catch (error) {
+    throw new DatabaseError(error);
+  } finally {
+    if (!transaction) pool.releaseConnection(connection);
+  }
+}

@@ -11,20 +11,14 @@ function open(file) {
   return { database, statements: new Map() };
 }
 
-function execute({ database, statements }, sql, parameters) {
+function execute({ database }, sql, parameters) {
   // Sequelize asks for column types before each SELECT, to parse values for model instances. Our reads are raw.
   if (sql.startsWith('PRAGMA table_info(')) return { rows: [] };
   // SQLite has already rolled back after some failures, such as a full disk.
   if (sql === 'ROLLBACK;' && !database.inTransaction) return { rows: [] };
 
-  const names = Object.keys(parameters);
-  const statement = statements.get(sql) ?? database.prepare(sql);
-  const values = {};
-  if (names.length) {
-    if (statements.size >= MAX_STATEMENTS) statements.clear();
-    statements.set(sql, statement);
-    for (const name of names) values[name.slice(1)] = parameters[name];
-  }
+  const statement = database.prepare(sql);
+  const values = Object.fromEntries(Object.entries(parameters).map(([name, value]) => [name.slice(1), value]));
   return statement.reader ? { rows: statement.all(values) } : { rows: [], ...statement.run(values) };
 }
 
@@ -55,6 +49,17 @@ export function createSqliteDriver() {
 
     run(...query) {
       this.all(...query);
+    }
+
+    /** Not part of that API: see `runPrepared` in connection.js. */
+    runPrepared(sql, values) {
+      const { database, statements } = this.connection;
+      if (!statements.has(sql)) {
+        if (statements.size >= MAX_STATEMENTS) statements.clear();
+        statements.set(sql, database.prepare(sql));
+      }
+      const statement = statements.get(sql);
+      return statement.reader ? statement.all(values) : statement.run(values);
     }
 
     close(done) {

@@ -1,9 +1,14 @@
-import { col, fn, Op, QueryTypes } from 'sequelize';
+import { col, fn, Op } from 'sequelize';
 import { RESOURCES } from '../../../valueobjects/index.js';
 import { day, derived, instant, text, uuid, whole } from './columns.js';
-import { sequelize } from './connection.js';
+import { runPrepared, sequelize } from './connection.js';
 
 const ROWS_PER_STATEMENT = 50;
+/** A list of ids is padded to one of these lengths, so that a few statements serve every read. */
+const IDS_PER_STATEMENT = [1, 16, 256];
+
+const quoted = (names) => names.map((name) => `\`${name}\``).join();
+const placeholders = (count) => `(${Array(count).fill('?')})`;
 
 /**
  * One company-owned table, keyed by company and id, so that no id can reach or clash with another company's record.
@@ -37,6 +42,10 @@ export class Table {
       where: { ...where, company_id: companyId },
       raw: true,
     });
+    return this.#decoded(rows);
+  }
+
+  #decoded(rows) {
     for (const [name, { decode }] of this.decoders) {
       if (!rows.length || !(name in rows[0])) continue;
       for (const row of rows) if (row[name] !== null) row[name] = decode(row[name]);
@@ -45,8 +54,21 @@ export class Table {
   }
 
   async get(companyId, id, options) {
-    const [record] = await this.find(companyId, { ...options, where: { id } });
+    const [record] = await this.getAll(companyId, [id], options);
     return record;
+  }
+
+  /** The records that exist of some ids. @param {{ transaction?: object, lock?: string }} [options] */
+  async getAll(companyId, ids, options) {
+    const rows = [];
+    const most = IDS_PER_STATEMENT.at(-1);
+    for (let start = 0; start < ids.length; start += most) {
+      const chunk = ids.slice(start, start + most);
+      const length = IDS_PER_STATEMENT.find((length) => length >= chunk.length);
+      const padding = Array(length - chunk.length).fill(chunk[0]);
+      rows.push(...(await runPrepared(this.#selectSql(length), [companyId, ...chunk, ...padding], options)));
+    }
+    return this.#decoded(rows);
   }
 
   /** @returns {Promise<Map<string, object>>} */
@@ -96,7 +118,7 @@ export class Table {
           }
         }
       }
-      await sequelize.query(this.#replaceSql(chunk.length), { bind, transaction, type: QueryTypes.BULKUPDATE });
+      await runPrepared(this.#replaceSql(chunk.length), bind, { transaction });
     }
   }
 
@@ -104,16 +126,18 @@ export class Table {
     return this.model.destroy({ where: { company_id: companyId, id: ids }, transaction });
   }
 
-  #statements = [];
+  #selects = [];
+  #replaces = [];
+
+  #selectSql(ids) {
+    return (this.#selects[ids] ??=
+      `SELECT ${quoted(this.attributes)} FROM \`${this.tableName}\` WHERE company_id = ? AND id IN ${placeholders(ids)}`);
+  }
 
   #replaceSql(rows) {
-    if (!this.#statements[rows]) {
-      let position = 0;
-      const names = this.entries.map(([name]) => `\`${name}\``);
-      const values = Array.from({ length: rows }, () => `(${names.map(() => `$${++position}`)})`);
-      this.#statements[rows] = `REPLACE INTO \`${this.tableName}\` (${names}) VALUES ${values}`;
-    }
-    return this.#statements[rows];
+    return (this.#replaces[rows] ??=
+      `REPLACE INTO \`${this.tableName}\` (${quoted(Object.keys(this.columns))}) ` +
+      `VALUES ${Array(rows).fill(placeholders(this.entries.length))}`);
   }
 }
 

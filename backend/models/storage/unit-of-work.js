@@ -29,7 +29,7 @@ export class UnitOfWork {
     const known = inner(this.#known, name);
     const missing = [...new Set(ids)].filter((id) => !known.has(id));
     if (!missing.length) return;
-    const found = await TABLES[name].find(this.companyId, { where: { id: missing }, transaction: this.transaction });
+    const found = await TABLES[name].getAll(this.companyId, missing, { transaction: this.transaction });
     for (const id of missing) known.set(id, null);
     for (const record of found) known.set(record.id, record);
   }
