@@ -75,7 +75,7 @@ const COMPANY_TABLES = {
       reject_pct: BIGINT,
       closed_stems: JSON_TEXT,
     },
-    indexes: ['date id', 'status'],
+    indexes: ['date id', 'status date'],
   },
   grade_counts: {
     columns: {
@@ -88,11 +88,11 @@ const COMPANY_TABLES = {
       bunch_size: BIGINT,
       colour_ok: BOOLEAN,
     },
-    indexes: ['session_id id', 'date id'],
+    indexes: ['session_id id', 'date id', 'variety_id date', 'grade_id date'],
   },
   reject_counts: {
     columns: { ...SYNCED, session_id: UUID, variety_id: UUID, stems: BIGINT, date: DAY, reason_id: UUID },
-    indexes: ['session_id id', 'date id'],
+    indexes: ['session_id id', 'date id', 'variety_id date', 'reason_id date'],
   },
   graded_stock: {
     columns: {
@@ -150,7 +150,7 @@ const COMPANY_TABLES = {
       shipped_on: DAY,
       invoice_id: UUID,
     },
-    indexes: ['ship_date id', 'status ship_date', 'customer_id ship_date'],
+    indexes: ['ship_date id', 'status ship_date id', 'customer_id ship_date', 'invoice_id status'],
   },
   invoices: {
     columns: {
@@ -171,7 +171,7 @@ const COMPANY_TABLES = {
       paid: BIGINT,
       last_paid_on: DAY,
     },
-    indexes: ['issued_on id', 'status due_on', 'order_id'],
+    indexes: ['issued_on id', 'status issued_on id', 'customer_id issued_on', 'order_id'],
   },
   payments: {
     columns: { ...SYNCED, invoice_id: UUID, amount: BIGINT, date: DAY, reference: STRING(100) },
@@ -196,7 +196,7 @@ const COMPANY_TABLES = {
       latest: BOOLEAN,
       pest_key: STRING(255),
     },
-    indexes: ['date id', 'block_id observed_at', 'pest_key severity observed_at'],
+    indexes: ['date id', 'block_id date', 'block_id observed_at', 'pest_key severity observed_at'],
   },
   photos: { columns: { media_type: STRING(30), content: BYTES } },
   applications: {
@@ -216,11 +216,11 @@ const COMPANY_TABLES = {
       no_entry_until: INSTANT,
       no_harvest_until: DAY,
     },
-    indexes: ['date id', 'no_harvest_until'],
+    indexes: ['date id', 'status date', 'no_harvest_until'],
   },
   weather_readings: {
     columns: { ...SYNCED, farm_id: UUID, wind_ms: BIGINT, rain: BOOLEAN, at: INSTANT, date: DAY },
-    indexes: ['farm_id at'],
+    indexes: ['date id', 'farm_id at'],
   },
   items: {
     columns: {
@@ -252,7 +252,7 @@ const COMPANY_TABLES = {
       at: INSTANT,
       date: DAY,
     },
-    indexes: ['date id', 'item_id date'],
+    indexes: ['date id', 'item_id date id', 'ref_id'],
   },
   purchase_orders: {
     columns: {
@@ -264,7 +264,7 @@ const COMPANY_TABLES = {
       total: BIGINT,
       status: STRING(20),
     },
-    indexes: ['ordered_on id'],
+    indexes: ['ordered_on id', 'status ordered_on', 'supplier_id ordered_on'],
   },
   expenses: {
     columns: {
@@ -278,7 +278,7 @@ const COMPANY_TABLES = {
       po_id: UUID,
       pay_run_id: UUID,
     },
-    indexes: ['date id', 'po_id'],
+    indexes: ['date id', 'supplier_id date', 'po_id'],
   },
   budgets: { columns: { ...SYNCED, ...DATED, ...NAMED, category: STRING(100), month: DAY, amount: BIGINT } },
   employees: {

@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { z } from 'zod';
-import { dayIn, invalid, invoiceStatus, notFound, RESOURCES } from '../../valueobjects/index.js';
+import { dayIn, FOR_EVER, invalid, invoiceStatus, notFound, RESOURCES } from '../../valueobjects/index.js';
 import { readSnapshot, seqAt, settledCounter, TABLES } from '../models/index.js';
 import { decodeCursor, encodeCursor } from '../utils/cursor.util.js';
 
@@ -85,8 +85,8 @@ async function changedSince(companyId, name, where, { after, limit, updated_sinc
 
 function conditionsOf({ name, date }, { from, to, status, invoiced, ...parents }, today) {
   const conditions = Object.entries(parents).flatMap(([column, id]) => (id ? { [column]: id } : []));
-  if (from) conditions.push({ [date]: { [Op.gte]: from } });
-  if (to) conditions.push({ [date]: { [Op.lte]: to } });
+  // SQLite takes a range with one end to be most of the table, and would pass its index over.
+  if (from || to) conditions.push({ [date]: { [Op.between]: [from ?? '', to ?? FOR_EVER] } });
   if (invoiced) conditions.push({ invoice_id: { [invoiced === 'true' ? Op.not : Op.is]: null } });
   if (status)
     conditions.push(name === 'invoices' ? { [Op.or]: status.map((one) => invoicesThatAre(one, today)) } : { status });

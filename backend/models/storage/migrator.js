@@ -32,6 +32,24 @@ function oneAtATime(work) {
 }
 
 /**
+ * Left to guess, SQLite takes `company_id` to pick out ten rows, and so reads a company's whole history rather than
+ * sort. These fixed statistics say that it picks out very many, and each further column of an index few.
+ * Unlike measured ones, they give a new farm and an old one the same query plans.
+ */
+async function describeIndexes(transaction) {
+  const statements = [
+    'ANALYZE sqlite_schema',
+    'DELETE FROM sqlite_stat1',
+    `INSERT INTO sqlite_stat1
+       SELECT tbl_name, name, '1000000 100000 ' || IIF(sql IS NULL, '1', '100 10 1') || ' noskipscan'
+       FROM sqlite_schema AS entry
+       WHERE type = 'index' AND (SELECT name FROM pragma_index_info(entry.name) WHERE seqno = 0) = 'company_id'`,
+    'ANALYZE sqlite_schema',
+  ];
+  for (const sql of statements) await sequelize.query(sql, { transaction });
+}
+
+/**
  * @param {object} [options]
  * @param {() => Promise<void>} [options.beforeUpgrade] called before a database that holds data is changed
  * @param {string[]} [options.only] the migrations to run, to build the schema of an earlier release
@@ -49,6 +67,7 @@ export function migrate({ beforeUpgrade, only = Object.keys(MIGRATIONS) } = {}) 
     for (const [name, up] of pending) {
       await sequelize.transaction(async (transaction) => {
         await up(queryInterface, transaction);
+        if (isSqlite()) await describeIndexes(transaction);
         await queryInterface.bulkInsert(APPLIED, [{ name }], { transaction });
       });
     }

@@ -89,7 +89,7 @@ export class Table {
   page(companyId, { by, after, descending }, { where, ...options }) {
     const [beyond, from] = descending ? [Op.lt, Op.lte] : [Op.gt, Op.gte];
     const [first, second] = by;
-    const conditions = [where ?? {}];
+    const conditions = [];
     if (after && second) {
       // The first condition repeats what the second implies, so that an index can seek to the position.
       conditions.push(
@@ -100,7 +100,7 @@ export class Table {
       conditions.push({ [first]: { [beyond]: after[0] } });
     }
     const order = by.map((name) => [name, descending ? 'DESC' : 'ASC']);
-    return this.find(companyId, { ...options, order, where: { [Op.and]: conditions } });
+    return this.find(companyId, { ...options, order, where: { [Op.and]: [...conditions, where ?? {}] } });
   }
 
   /** Inserts or replaces whole records. Values are bound, so statements repeat and users' text is never SQL. */

@@ -1,5 +1,6 @@
 import { Op } from 'sequelize';
 import {
+  FOR_EVER,
   groupBy,
   linesBarringHarvest,
   plus,
@@ -60,7 +61,10 @@ export async function violations(source, range) {
 }
 
 async function earlyHarvests(source, { from, to, inRange }, { describe }) {
-  const applications = await recorded(source, { no_harvest_until: { [Op.gte]: from }, date: { [Op.lte]: to } });
+  const applications = await source.find('applications', {
+    where: { no_harvest_until: { [Op.between]: [from, FOR_EVER] }, date: { [Op.lte]: to } },
+    order: ['applied_at', 'id'],
+  });
   if (!applications.length) return [];
   const plantings = await source.byId('plantings', { attributes: ['id', 'block_id'] });
   const onBlock = groupBy(

@@ -1,5 +1,5 @@
 import { Op } from 'sequelize';
-import { groupBy, minus, sumOf } from '../../../valueobjects/index.js';
+import { FOR_EVER, groupBy, minus, sumOf } from '../../../valueobjects/index.js';
 import { byColumns } from './ordering.js';
 
 /** Works back from today's stock, so the cost does not grow with the history before the range. Moves are signed. */
@@ -10,7 +10,7 @@ export async function inventory(source, { to, inRange }) {
       (row) => row.item_id,
     );
   const during = await movesOf(inRange);
-  const since = await movesOf({ [Op.gt]: to });
+  const since = await movesOf({ [Op.gt]: to, [Op.lte]: FOR_EVER });
   const net = (moves = []) => sumOf(moves, ({ qty }) => qty);
 
   const rows = (await source.find('items')).sort(byColumns('name')).flatMap(({ id, name, unit, stock, archived }) => {
