@@ -52,7 +52,7 @@ function PaymentDialog({ invoice, balance, payment, onClose }) {
 
 function Payments({ invoice, onOpen }) {
   const { t } = useTranslation();
-  const { records, more, loadMore, loading, offline } = useHistory('payments', { invoice_id: invoice.id });
+  const { records, loading } = useHistory('payments', { invoice_id: invoice.id }, { whole: true });
   const hint = invoice.paid > 0 ? t('Older ones need a connection.') : t('No payment has been recorded.');
   return (
     <Card title={t('Payments')} flush>
@@ -67,7 +67,6 @@ function Payments({ invoice, onOpen }) {
           onPress={() => onOpen(payment)}
         />
       ))}
-      {more && !offline && <Button kind="quiet" title={t('Show older')} loading={loading} onPress={loadMore} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { compareText, formatDay, formatMoney, invoiceBalance, invoiceStatus } from '../../../valueobjects/index.js';
-import { Chips, List, Screen } from '../../components';
+import { Chips, Screen } from '../../components';
 import { OlderList } from '../../components/orders/OlderList';
 import { orderRow } from '../../components/orders/orderRow';
 import { useHistory } from '../../hooks/useHistory';
@@ -13,10 +13,6 @@ import { wordFor } from '../../utils/words';
 /** A tablet holds every invoice with a balance. Settled ones come from history. */
 const OWING = ['owing', 'overdue', 'unpaid', 'part_paid'];
 const SETTLED = ['paid', 'void'];
-
-function SettledInvoices({ status, ...list }) {
-  return <OlderList history={useHistory('invoices', { status })} {...list} />;
-}
 
 function OrdersToInvoice({ row }) {
   const { t } = useTranslation();
@@ -48,6 +44,8 @@ export default function InvoicesRoute() {
     count: OWING.includes(value) ? owingIn(value).length : undefined,
   }));
   const show = views.some(({ value }) => value === params.show) ? params.show : 'owing';
+  const settled = SETTLED.includes(show);
+  const history = useHistory('invoices', { status: show }, { enabled: settled });
   const turnTo = (value) => router.setParams({ show: value });
 
   function row(invoice) {
@@ -74,9 +72,11 @@ export default function InvoicesRoute() {
   return (
     <Screen title={t('Invoices')} scroll={false}>
       <Chips label={t('Show')} options={views} value={show} onChange={turnTo} />
-      {show === 'to_invoice' && <OrdersToInvoice row={orderRow(nameOf, today)} />}
-      {OWING.includes(show) && <List records={owingIn(show)} {...list} />}
-      {SETTLED.includes(show) && <SettledInvoices status={show} {...list} />}
+      {show === 'to_invoice' ? (
+        <OrdersToInvoice row={orderRow(nameOf, today)} />
+      ) : (
+        <OlderList history={settled ? history : { records: owingIn(show) }} {...list} />
+      )}
     </Screen>
   );
 }

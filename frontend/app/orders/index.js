@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Chips, List, Screen } from '../../components';
+import { Chips, Screen } from '../../components';
 import { OlderList } from '../../components/orders/OlderList';
 import { orderRow } from '../../components/orders/orderRow';
 import { useHistory } from '../../hooks/useHistory';
@@ -12,10 +12,6 @@ import { OPEN_ORDER_FILTERS } from '../../utils/orders';
 import { wordFor } from '../../utils/words';
 
 const FINISHED = ['shipped', 'delivered', 'cancelled'];
-
-function FinishedOrders({ status, ...list }) {
-  return <OlderList history={useHistory('orders', { status })} {...list} />;
-}
 
 export default function OrdersRoute() {
   const { t } = useTranslation();
@@ -33,6 +29,8 @@ export default function OrdersRoute() {
     count: FINISHED.includes(value) ? undefined : openIn(value).length,
   }));
   const show = views.some(({ value }) => value === params.show) ? params.show : 'open';
+  const finished = FINISHED.includes(show);
+  const history = useHistory('orders', { status: show }, { enabled: finished });
   const list = {
     icon: 'airplane',
     row: orderRow(nameOf, today),
@@ -47,7 +45,7 @@ export default function OrdersRoute() {
   return (
     <Screen title={t('Orders')} scroll={false}>
       <Chips label={t('Show')} options={views} value={show} onChange={(value) => router.setParams({ show: value })} />
-      {FINISHED.includes(show) ? <FinishedOrders status={show} {...list} /> : <List records={openIn(show)} {...list} />}
+      <OlderList history={finished ? history : { records: openIn(show) }} {...list} />
     </Screen>
   );
 }
