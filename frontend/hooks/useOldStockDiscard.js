@@ -11,7 +11,8 @@ import { useFormInput, useTypedForm } from './useTypedForm';
 import { useWrites } from './useWrites';
 
 const { variety_id, grade_id, reason } = RESOURCES['graded-adjustments'].fields;
-const FIELDS = { reason, lines: f.lines({ variety_id, grade_id, stems: f.whole(0, f.MAX_STEMS) }, Infinity) };
+const MAX_CELLS = 10_000;
+const FIELDS = { reason, lines: f.lines({ variety_id, grade_id, stems: f.whole(0, f.MAX_STEMS) }, MAX_CELLS) };
 
 /** One discard for every cell with old stems, filled in. A row's `short` is what its orders would then lack. */
 export function useOldStockDiscard() {
