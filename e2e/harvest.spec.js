@@ -62,10 +62,15 @@ test('Given a mistyped and a refused line, when the sheet is saved, then they ke
     'Stems, C · Fresh': 40,
     'Stems, D · Ageing': 70,
   });
-  // Only the server can know of this one: it happens while the sheet is on its way.
+  // It is uprooted while the sheet is on its way. That is the only request here that is large enough to be compressed.
+  let uprooting;
   await page.route('**/api/sync', async (route) => {
-    if (route.request().postData().includes('/harvests'))
-      await admin.act('plantings', uprooted.id, 'stage', { stage: 'uprooted', date: plusDays(admin.today, -2) });
+    if (route.request().headers()['content-encoding']) {
+      await (uprooting ??= admin.act('plantings', uprooted.id, 'stage', {
+        stage: 'uprooted',
+        date: plusDays(admin.today, -2),
+      }));
+    }
     await route.continue();
   });
   await save(page);
@@ -143,7 +148,7 @@ test('Check 6: a harvest on a block sprayed today with a 3-day PHI shows the war
   await box(page, 'A · Athena').fill('100');
   await expect(text(page, 'Inside a pre-harvest interval: A.')).toBeVisible();
   await save(page);
-  await expect(text(page, 'This block is inside a pre-harvest interval.')).toBeVisible();
+  await expect(text(page, 'Saved 100 stems. Cut inside a pre-harvest interval: A.')).toBeVisible();
   await expect(line(page, 'Athena')).toContainText('Pending');
   await button(page, 'Home').click();
   await expect(byId(page, 'figure:Harvested today')).toHaveText(/100.*Pending/);
@@ -171,4 +176,14 @@ test('Given a phone, when a count is saved, then it is under Recorded; and a sco
   await signIn(scout, await admin.invite('scout'), '/harvest');
   await expect(row(scout, 'Athena')).toContainText('75');
   await expect(button(scout, 'Save harvest')).toHaveCount(0);
+});
+
+test('Given thirty lines, when they are typed without a pause, then no digit is lost', async ({ page, admin }) => {
+  const counts = Array.from({ length: 30 }, (_, index) => 101 + index);
+  for (const stems of counts) await plant(admin, `B${stems}`, 'Athena');
+  await signIn(page, admin, '/harvest');
+  await box(page, 'B101 · Athena').click();
+  await page.keyboard.type(counts.join('\n'));
+  await save(page);
+  await expect.poll(() => stored(admin)).toEqual(counts);
 });

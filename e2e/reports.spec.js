@@ -11,7 +11,7 @@ async function downloadCsv(page) {
 }
 
 async function expectDrawnChart(page) {
-  await expect(byId(page, 'chart').locator('svg')).toBeVisible();
+  await expect(byId(page, 'chart').locator('svg').first()).toBeVisible();
   expect(await byId(page, 'chart').innerHTML()).not.toMatch(/NaN|Infinity/);
 }
 

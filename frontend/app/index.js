@@ -1,7 +1,20 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AlertStrip, Button, Card, Column, Empty, Figure, Grid, Row, Screen, Split, Text } from '../components';
+import {
+  AlertStrip,
+  Button,
+  Card,
+  Column,
+  Empty,
+  Figure,
+  Grid,
+  Row,
+  Screen,
+  Split,
+  Text,
+  useLayout,
+} from '../components';
 import { FirstSteps } from '../components/home/FirstSteps';
 import { LanguageSwitch } from '../components/shell/LanguageSwitch';
 import { ModuleButtons } from '../components/shell/ModuleButtons';
@@ -23,10 +36,12 @@ function Alerts() {
 
 function Cards() {
   const { ready } = useSyncState();
+  const { phone, wide } = useLayout();
   const [stems, farm] = useDashboard();
   const figure = ({ path, value, ...card }) => (
     <Figure key={path} {...card} value={ready ? value : null} onPress={() => router.navigate(path)} />
   );
+  if (!wide) return <Grid min={phone ? 150 : 200}>{[...stems, ...farm].map(figure)}</Grid>;
   return (
     <Column>
       <Grid>{stems.map(figure)}</Grid>

@@ -51,6 +51,7 @@ export function Chart({ kind = 'line', labels, series, label, stacked, height = 
               xKey="x"
               series={series.map((one, index) => ({ yKey: String(index), label: one.label, color: colorOf(index) }))}
               mode={stacked ? 'stacked' : 'grouped'}
+              barRadius={stacked ? 0 : 2}
               yDomain={small && !stacked ? [0, LEAST_TOP] : { includeZero: true, nice: true }}
               formatYLabel={(value) => (Number.isInteger(value) ? valueText(value) : '')}
               width={width}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,6 +17,8 @@ export const boxStyle = ({ error, focused, disabled }) => [
 /** A bare text box. `label` is for screen readers; `Field` shows one above it. */
 export function Input({ label, icon, suffix, right, error, disabled, align, style, onFocus, onBlur, ...props }) {
   const [focused, setFocused] = useState(false);
+  // react-native-web selects on a timer, by when a quick typist's first digit is in the box and is typed over.
+  const selectsItself = props.selectTextOnFocus && Platform.OS === 'web';
   return (
     <View style={[boxStyle({ error, focused, disabled }), style]}>
       {icon && <Icon name={icon} color={colors.muted} />}
@@ -27,6 +29,7 @@ export function Input({ label, icon, suffix, right, error, disabled, align, styl
         placeholderTextColor={colors.muted}
         onFocus={(event) => {
           setFocused(true);
+          if (selectsItself) event.target.select();
           onFocus?.(event);
         }}
         onBlur={(event) => {
@@ -35,6 +38,7 @@ export function Input({ label, icon, suffix, right, error, disabled, align, styl
         }}
         style={[styles.text, props.multiline && styles.multiline, { textAlign: align }]}
         {...props}
+        selectTextOnFocus={props.selectTextOnFocus && !selectsItself}
       />
       {suffix ? <Text tone="muted">{suffix}</Text> : null}
       {right ? <View style={styles.right}>{right}</View> : null}

@@ -11,8 +11,7 @@ import { useDayHarvests } from './useDayHarvests';
 import { useToday } from './useToday';
 import { useWrites } from './useWrites';
 
-const PHI_WARNING = { message: 'This block is inside a pre-harvest interval.' };
-
+const blocksOf = (lines) => [...new Set(lines.map(({ block }) => block))];
 const wordsOf = ({ block, variety }) => `${block} ${variety}`;
 const without = (byId, ids) => Object.fromEntries(Object.entries(byId).filter(([id]) => !ids.includes(id)));
 
@@ -70,10 +69,16 @@ export function useHarvestSheet() {
 
   function announce(saved) {
     const text = t('Saved {{stems}} stems.', { stems: formatNumber(sumStems(saved.map(({ input }) => input))) });
-    const early = saved.some(
-      ({ input, warnings }) => warnings.length || barred.some(({ planting }) => planting.id === input.planting_id),
+    // The server may know of a spray that this tablet has not heard of, and the other way round.
+    const early = counted.filter((line) => {
+      const result = saved.find(({ input }) => input.planting_id === line.planting.id);
+      return result && (result.warnings.length > 0 || barred.includes(line));
+    });
+    if (early.length === 0) return toastSaved({ pending: saved.some(({ pending }) => pending) }, text);
+    toast(
+      `${text} ${t('Cut inside a pre-harvest interval: {{blocks}}.', { blocks: blocksOf(early).join(', ') })}`,
+      'amber',
     );
-    toastSaved({ pending: saved.some(({ pending }) => pending), warnings: early ? [PHI_WARNING] : [] }, text);
   }
 
   async function save() {
@@ -106,7 +111,7 @@ export function useHarvestSheet() {
     day,
     toSave: { stems: sumStems(counted), lines: counted.length },
     faulty: lines.filter(({ error }) => error),
-    barredBlocks: [...new Set(barred.map(({ block }) => block))],
+    barredBlocks: blocksOf(barred),
     refusedEarlier: saving ? 0 : attention.entries.length,
   };
 }

@@ -15,6 +15,8 @@ const STYLE = `
   dl { display: grid; grid-template-columns: max-content 1fr; gap: 1mm 8mm; margin: 5mm 0; break-inside: avoid }
   dd { margin: 0; font-weight: 600 }
   table { width: 100%; margin: 4mm 0; border-collapse: collapse }
+  table.wide { font-size: 8pt }
+  .wide th, .wide td { padding: 1.2mm }
   th, td { padding: 1.5mm 2mm; text-align: left; overflow-wrap: break-word }
   th { background: ${colors.primary}; color: ${colors.onStrong} }
   tr { break-inside: avoid }
@@ -22,6 +24,9 @@ const STYLE = `
   .number { text-align: right; font-variant-numeric: tabular-nums }
   td.number { white-space: nowrap }
   .totals td { border-top: 2px solid ${colors.primary}; font-weight: 700 }`;
+
+/** More columns than this fit across A4 only in smaller type. */
+const ROOMY_COLUMNS = 6;
 
 function table({ columns, rows, totals }, language) {
   const line = (tag, textOf) =>
@@ -34,7 +39,7 @@ function table({ columns, rows, totals }, language) {
   const total = (column, index) =>
     column.key in totals ? cellText(column, totals) : index === 0 ? i18n.t('Total', { lng: language }) : '';
   // The totals are not a <tfoot>, which would be repeated on every page as if it were that page's sum.
-  return `<table><thead><tr>${line('th', (column) => column.title)}</tr></thead><tbody>
+  return `<table${columns.length > ROOMY_COLUMNS ? ' class="wide"' : ''}><thead><tr>${line('th', (column) => column.title)}</tr></thead><tbody>
     ${rows.map((row) => `<tr>${line('td', (column) => cellText(column, row))}</tr>`).join('')}
     ${totals ? `<tr class="totals">${line('td', total)}</tr>` : ''}</tbody></table>`;
 }

@@ -5,7 +5,7 @@ const VIOLATION_KINDS = { phi: 'Cut inside pre-harvest interval', season_limit: 
 const words = (title, width) => ({ title, width });
 const day = (title) => ({ title, width: 112, format: formatDay });
 const number = (title, more) => ({ title, numeric: true, ...more });
-const percent = (title) => number(title, { width: 110, format: formatPercent });
+const percent = (title) => number(title, { format: formatPercent });
 /** In the company's currency. */
 const money = (title, more) =>
   number(title, { width: 170, format: (amount, _row, { currency }) => formatMoney(amount, currency), ...more });
@@ -46,7 +46,7 @@ export const REPORT_PRESENTATIONS = {
     },
     columns: {
       date: day('Date'),
-      variety: words('Variety'),
+      variety: words('Variety', 120),
       harvested: number('Harvested', { width: 110 }),
       graded: number('Graded', { width: 110 }),
       rejected: number('Rejected'),
@@ -86,8 +86,10 @@ export const REPORT_PRESENTATIONS = {
     icon: 'shield-checkmark',
     period: 'year',
     figures: { applications: number('Applications') },
+    // One application stands in the rows of all its products and blocks, so the column does not add up to the figure.
+    totalsRow: () => ({}),
     columns: {
-      product: words('Product', 160),
+      product: words('Product', 150),
       active_ingredient: words('Active ingredient', 160),
       farm: words('Farm'),
       block: words('Block', 90),

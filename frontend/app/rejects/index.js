@@ -15,7 +15,7 @@ function Analysis({ by, labels, series, topReasons, ranked, weeks, report }) {
   const rankedColumns = [
     { key: 'name', title: by === 'reason' ? t('Reason') : t('Variety') },
     stems,
-    { key: 'share', title: t('Share'), numeric: true, format: formatPercent },
+    { key: 'share', title: t('Share of all'), numeric: true, format: formatPercent },
   ];
   return (
     <>

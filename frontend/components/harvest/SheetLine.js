@@ -39,7 +39,11 @@ export const SheetLine = memo(function SheetLine(props) {
             )}
             {recorded?.some(({ pending }) => pending) && <PendingMark />}
             {!isYielding(stage) && <StatusTag status={stage} />}
-            <IntervalTags {...intervals} sprayDue={intervals.sprayDue <= intervals.today ? intervals.sprayDue : null} />
+            <IntervalTags
+              {...intervals}
+              noEntryUntil={startsBlock ? intervals.noEntryUntil : null}
+              sprayDue={startsBlock && intervals.sprayDue <= intervals.today ? intervals.sprayDue : null}
+            />
           </Row>
         </View>
         <Input
@@ -74,6 +78,6 @@ const styles = StyleSheet.create({
   line: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 6 },
   startsBlock: { borderTopWidth: 1, borderTopColor: colors.line },
   cells: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  block: { width: '24%' },
+  block: { width: '22%' },
   words: { flex: 1, gap: 2 },
 });
