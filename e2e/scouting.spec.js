@@ -1,5 +1,8 @@
 import { button, byId, dialog, expect, field, fill, pick, row, signIn, synced, test, text } from './support/index.js';
 
+// Playwright cannot make an upload fail once it has passed through a service worker.
+test.use({ serviceWorkers: 'block' });
+
 const addBlock = (admin, name) => admin.create('blocks', { farm_id: admin.farm.id, name });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const photoOf = (page) => page.getByRole('img', { name: 'Photo', exact: true });

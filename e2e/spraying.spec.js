@@ -215,3 +215,43 @@ test('Given a harvest inside a pre-harvest interval, when Compliance is opened, 
   await row(page, /A1.*No entry until.*No harvest through/).click();
   await expect(text(page, 'Nobody has scouted this block yet.')).toBeVisible();
 });
+
+test('Given a reading from now, when a spray of yesterday is recorded, then it does not take that weather', async ({
+  page,
+  admin,
+}) => {
+  const { id } = await (await sprayFarm(admin, 5)).schedule();
+  await admin.create('weather-readings', { farm_id: admin.farm.id, wind_ms: 1, rain: false });
+  await signIn(page, await admin.invite('spray'), `/spraying/${id}`);
+  await startRecording(page);
+  await expect(dialog(page)).toContainText('Wind 1 m/s');
+
+  const yesterday = plusDays(admin.today, -1);
+  await fill(dialog(page), { 'Applied at': yesterday, Time: '06:30' });
+  await expect(dialog(page)).toContainText('Weather unavailable');
+  await confirm(page);
+  await expect(byId(page, 'detail:No entry until')).toContainText(`${formatDay(yesterday)} 18:30`);
+  await synced(page);
+  expect(await admin.get(`/applications/${id}`)).toMatchObject({ date: yesterday, weather: 'unavailable' });
+});
+
+test('Given a record made offline, when the stock has gone by the time it is sent, then its bed stays closed', async ({
+  page,
+  context,
+  admin,
+}) => {
+  const farm = await sprayFarm(admin, 2);
+  const { id } = await farm.schedule();
+  await signIn(page, await admin.invite('spray'), `/spraying/${id}`);
+  await synced(page);
+  await context.setOffline(true);
+  await startRecording(page);
+  await confirm(page);
+  await expect(byId(page, 'detail:Status')).toContainText('Pending');
+
+  await farm.addStock(-0.5);
+  await context.setOffline(false);
+  await expect(text(page, 'Abamectin: 2 needed, 1.5 available, short by 0.5')).toBeVisible();
+  await page.goto('/scouting');
+  await expect(byId(page, 'bed:A1')).toContainText(/No entry until.*No harvest through/);
+});

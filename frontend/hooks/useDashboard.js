@@ -66,7 +66,7 @@ export function useDashboard() {
     ],
     [
       count(t('Scouting alerts'), '/scouting', alerts, 'red'),
-      count(t('Low-stock items'), '/stores', low, 'amber'),
+      count(t('Low-stock items'), low.length ? '/stores?filter=low' : '/stores', low, 'amber'),
       count(t('Orders due in 7 days'), '/orders', due),
     ].concat(profit),
   ];

@@ -22,7 +22,8 @@ const TYPED_WEATHER = { wind_ms: f.optional(weatherReadings.fields.wind_ms), rai
 const describes = (reading, at) =>
   !at || (at >= plusHours(reading.at, -WEATHER_FRESH_HOURS) && at <= plusHours(reading.at, WEATHER_FRESH_HOURS));
 
-const readingFor = (fetched, at) => (fetched?.at && describes(fetched, at) ? fetched : undefined);
+const readingFor = (fetched, at) =>
+  fetched && fetched !== 'unavailable' && describes(fetched, at) ? fetched : undefined;
 
 const typedWeather = ({ wind_ms = null, rain }) => (wind_ms === null ? undefined : { wind_ms, rain });
 

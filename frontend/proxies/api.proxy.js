@@ -43,7 +43,8 @@ export function createApi(server) {
     create: (resource, body) => post(`/${resource}`, body),
     update: (resource, id, changes) => request({ method: 'PATCH', url: `/${resource}/${id}`, data: changes }),
 
-    weather: (farm_id) => request({ url: '/weather', params: { farm_id }, timeout: WEATHER_TIMEOUT_MS }),
+    weather: (farm_id) =>
+      request({ url: '/weather', params: { farm_id }, timeout: WEATHER_TIMEOUT_MS }).then(expecting('at')),
 
     /** The text of a report's CSV file, with the byte order mark that Excel needs. */
     async csv(name, params) {

@@ -35,7 +35,7 @@ export default function BedObservations() {
     ),
   });
   return (
-    <Screen title={t('Block {{name}}', { name: nameOf('blocks', block_id) })} scroll={false} narrow>
+    <Screen title={nameOf('blocks', block_id)} scroll={false} narrow>
       <Row gap={space.sm}>
         <IntervalTags {...intervals} />
       </Row>

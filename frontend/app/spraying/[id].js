@@ -42,6 +42,7 @@ function RecordDialog({ application, onClose }) {
   const { form, lines, keptAside, weather, weatherIsTyped, overuse } = useRecordApplication(application, onClose);
   const ui = {
     applied_at: { full: true },
+    water_l: { required: true },
     wind_ms: { hidden: !weatherIsTyped, hint: t('Type it in if you measured it.') },
     rain: { hidden: !weatherIsTyped },
   };

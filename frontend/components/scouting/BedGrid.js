@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { radius, space, tones } from '../theme';
 import { SEVERITIES } from './Severity';
 
-const NARROWEST_TILE = 160;
+const NARROWEST_TILE = 230;
 
 function Bed({ bed: { name, latest, hasAlert, intervals }, onPress }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ function Bed({ bed: { name, latest, hasAlert, intervals }, onPress }) {
   return (
     <Tap testID={`bed:${name}`} onPress={onPress} style={[styles.bed, { backgroundColor: soft, borderColor: strong }]}>
       <View style={styles.head}>
-        <Text variant="title" style={styles.name}>
+        <Text variant="heading" style={styles.name}>
           {name}
         </Text>
         {latest && (
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   cell: { padding: space.xs },
   bed: { flexGrow: 1, gap: space.xs, padding: space.sm, borderRadius: radius, borderWidth: 1 },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 36 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   badge: { minWidth: 36, minHeight: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radius },
 });
