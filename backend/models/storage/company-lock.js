@@ -13,7 +13,7 @@ export const seqAt = (time) => new Date(time).getTime() * 1000;
 
 /** @returns {Promise<{ last_seq: number, heads: Record<string, number> }>} `heads` is each table's last change */
 export const readCounter = async (companyId, options) =>
-  (await TABLES.counters.get(companyId, companyId, options)) ?? { last_seq: 0, heads: {} };
+  (await TABLES.counters.find(companyId, { ...options, where: { id: companyId } }))[0] ?? { last_seq: 0, heads: {} };
 
 /** The counter, and a time before which every stored change is already committed. */
 export async function settledCounter(companyId) {

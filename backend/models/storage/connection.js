@@ -72,20 +72,17 @@ export const readSnapshot = (work) =>
 
 export const select = (sql, options) => sequelize.query(sql, { type: QueryTypes.SELECT, raw: true, ...options });
 
-const LOCK_CLAUSES = { [Transaction.LOCK.UPDATE]: ' FOR UPDATE', [Transaction.LOCK.SHARE]: ' LOCK IN SHARE MODE' };
-
 /**
  * Runs SQL with `?` values as a cached statement on one of Sequelize's connections. It is for the reads by id and the
  * saves that every request makes, where building a Sequelize query costs several times what running it does.
  * @returns {Promise<object[]>} the rows, if it is a SELECT
  */
-export async function runPrepared(sql, values, { transaction, lock } = {}) {
+export async function runPrepared(sql, values, { transaction } = {}) {
   const pool = sequelize.connectionManager;
   const connection = transaction?.connection ?? (await pool.getConnection());
   try {
-    // SQLite has no row locks: its one writer holds the whole database.
     if (isSqlite()) return connection.runPrepared(sql, values);
-    return await promisify(connection.execute.bind(connection))(sql + (LOCK_CLAUSES[lock] ?? ''), values);
+    return await promisify(connection.execute.bind(connection))(sql, values);
   } catch (error) {
     throw new DatabaseError(error);
   } finally {

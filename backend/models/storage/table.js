@@ -58,7 +58,7 @@ export class Table {
     return record;
   }
 
-  /** The records that exist of some ids. @param {{ transaction?: object, lock?: string }} [options] */
+  /** The records that exist of some ids. @param {{ transaction?: object }} [options] */
   async getAll(companyId, ids, options) {
     const rows = [];
     const most = IDS_PER_STATEMENT.at(-1);
