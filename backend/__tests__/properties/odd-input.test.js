@@ -116,10 +116,10 @@ describe('Writes', () => {
         const sent = spoil(write.body);
         const { status, body: answer } = await sendRaw(admin, write.method, write.path, sent);
         expect(status < 500 ? null : [sent, server.log()]).toBeNull();
-        if (status < 300 && verb !== 'update') write = await nextWrite();
         const stored =
           status < 300 && !answer.deleted && name !== 'company' ? await admin.read(`/${name}/${answer.id}`) : {};
         expect(answer).toMatchObject(stored);
+        if (status < 300 && verb !== 'update') write = await nextWrite();
       }
     },
   );
