@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 import { createDatabaseLink } from '../support/database-link.js';
 import { createFarm } from '../support/farm.js';
-import { installationForFile } from '../support/installation.js';
+import { installationForFile, runCommand } from '../support/installation.js';
 
 const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
 // As long as a tablet waits.
 const PATIENCE_MS = 15_000;
+// The server looks it up just after it has locked the company.
+const WRITE_ID = randomUUID();
 
 const site = installationForFile();
 let link;
@@ -19,12 +22,12 @@ afterAll(() => link.close());
 
 describe.each(['cut', 'hang'])('a link to the database that fails (%s)', (failure) => {
   test.each([
-    ['while the company is locked', 'FOR UPDATE'],
+    ['while the company is locked', WRITE_ID],
     ['as a commit is sent', 'COMMIT;'],
   ])('Given it fails %s, when it is back, then the refused entry is stored once', async (_, statement) => {
     const farm = await createFarm(server.url);
     await farm.grade(100);
-    const body = { ...farm.cell, kind: 'discard', stems: -10, reason: 'Wilted', write_id: randomUUID() };
+    const body = { ...farm.cell, kind: 'discard', stems: -10, reason: 'Wilted', write_id: WRITE_ID };
     const discard = () => farm.admin.post('/graded-adjustments', body).timeout(PATIENCE_MS);
 
     link.failAfter(statement, link[failure]);
@@ -49,8 +52,19 @@ describe.each(['cut', 'hang'])('a link to the database that fails (%s)', (failur
     expect(await statuses()).toEqual(Array(42).fill(503));
     link.mend();
 
+    // Connections that were begun during the failure must fail too, and take a request each with them.
+    await statuses();
     expect(await statuses()).toEqual(Array(42).fill(200));
   });
+});
+
+test('Given a backup in progress, when the link is cut, then it fails and leaves no file', async () => {
+  link.failAfter('SELECT * FROM `harvests`', link.cut);
+  const result = await runCommand({ ...site.env, DATABASE_URL: link.url }, 'backup');
+  link.mend();
+
+  expect(result).toEqual({ code: 1, output: expect.not.stringMatching(/^\s+at /m) });
+  expect(readdirSync(site.inFolder('backups'))).toEqual([]);
 });
 
 test('Given those failures, when the books and the log are read, then both are clean', async () => {

@@ -3,10 +3,9 @@
 import { existsSync } from 'node:fs';
 import BetterSqlite from 'better-sqlite3';
 import mysql from 'mysql2/promise';
-import { QueryTypes } from 'sequelize';
 import { serverModels } from '../accounts.model.js';
 import { TABLES } from '../tables.js';
-import { sequelize, writeTransaction } from './connection.js';
+import { runPrepared, sequelize, writeTransaction } from './connection.js';
 import { APPLIED, requireKnown } from './migrator.js';
 
 const ROWS_PER_STATEMENT = 50;
@@ -30,19 +29,16 @@ function sqliteReader({ databaseFile }) {
 
 async function mysqlReader({ databaseUrl }) {
   const client = await mysql.createConnection({ uri: databaseUrl, charset: 'utf8mb4', rowsAsArray: true });
+  let streaming;
+  // A streamed query is not told when its connection is lost.
+  client.on('error', (error) => streaming?.destroy(error));
   const firstColumn = async (sql) => (await client.query(sql))[0].map(([name]) => name);
   await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ');
   await client.query('START TRANSACTION WITH CONSISTENT SNAPSHOT');
   return {
     tables: () => firstColumn('SHOW TABLES'),
     columns: (table) => firstColumn(`SHOW COLUMNS FROM \`${table}\``),
-    rows(table) {
-      const rows = client.connection.query(`SELECT * FROM \`${table}\``).stream({ highWaterMark: 1 });
-      // A streamed query is not told when its connection is lost.
-      const fail = (error) => rows.destroy(error);
-      client.connection.once('error', fail);
-      return rows.on('close', () => client.connection.off('error', fail));
-    },
+    rows: (table) => (streaming = client.connection.query(`SELECT * FROM \`${table}\``).stream({ highWaterMark: 1 })),
     close: () => client.destroy(),
   };
 }
@@ -82,13 +78,12 @@ async function* entriesOf(reader, tables) {
 /** Replaces the rows of every table that the entries name, in one transaction on the open database. */
 export function loadDump({ entries }) {
   return writeTransaction(async (transaction) => {
-    const run = (sql, bind) => sequelize.query(sql, { bind, transaction, type: QueryTypes.BULKUPDATE });
+    const run = (sql, values = []) => runPrepared(sql, values, { transaction });
     let into;
     let rows = [];
     async function insertRows() {
       if (!rows.length) return;
-      let position = 0;
-      await run(`INSERT INTO ${into} VALUES ${rows.map((row) => `(${row.map(() => `$${++position}`)})`)}`, rows.flat());
+      await run(`INSERT INTO ${into} VALUES ${rows.map((row) => `(${row.map(() => '?')})`)}`, rows.flat());
       rows = [];
     }
 
