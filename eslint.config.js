@@ -55,6 +55,8 @@ export default defineConfig([
   },
   { files: ['frontend/{app,components,hooks,utils}/**'], rules: banned('axios') },
   { files: ['frontend/offline/**'], rules: banned('axios', 'react') },
+  // These are installed only for a benchmark run.
+  { files: ['benchmarks/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^pouchdb-', '^autocannon$'] }] } },
   {
     files: ['**/__tests__/**'],
     plugins: { jest },
