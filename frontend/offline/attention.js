@@ -61,6 +61,13 @@ function redirected(store, { record_id: from, holds }, to) {
     .map((held) => JSON.parse(JSON.stringify(held).replaceAll(from, to)));
 }
 
+/** An action whose time was left empty, such as recording a spray, happened when it was entered, however late it is fixed. */
+function withEnteredTime({ resource, action, body }, input) {
+  const fields = Object.entries(RESOURCES[resource].actions[action]?.fields ?? {});
+  const unsaid = fields.filter(([name, { kind, fact }]) => kind === 'instant' && fact && !input[name]);
+  return { ...input, ...Object.fromEntries(unsaid.map(([name]) => [name, body.updated_at])) };
+}
+
 /**
  * A new write in a refused one's place, and for the same record, so that it can never be stored beside it. A new
  * record keeps the time at which it was entered; any other write is made now, and so wins over earlier changes.
@@ -68,7 +75,7 @@ function redirected(store, { record_id: from, holds }, to) {
 function amended({ store, clock }, draft, entry, input) {
   const { id, seq, resource, action, record_id, base, body, error } = entry;
   const at = action === 'create' && body.updated_at < clock.instant() ? body.updated_at : clock.instant();
-  const write = { resource, action, id: record_id, input, base: error.current ?? base };
+  const write = { resource, action, id: record_id, input: withEnteredTime(entry, input), base: error.current ?? base };
   const replacement = { ...draftEntry(store, draft, write, at), id, seq };
   if (replacement.record_id !== record_id) return [...redirected(store, entry, replacement.record_id), replacement];
   // The held writes were made on top of this one, and must not lose to its newer time.

@@ -1,6 +1,6 @@
 import { daysAgo } from '../../../backend/__tests__/support/client.js';
 import { serverForFile } from '../../../backend/__tests__/support/server.js';
-import { discard, fix, moveToOpenBatch, retry } from '../../offline/attention.js';
+import { discard, fix, moveToOpenBatch, retry, setAside } from '../../offline/attention.js';
 import { adoptQueue, leftQueues } from '../../offline/left-queues.js';
 import { credentialsOf, farmWithTablets, stemsOf } from './support/farm.js';
 import { LINKS } from './support/tablet.js';
@@ -223,4 +223,27 @@ test('Given a queue whose owner has left, when an admin sends it, then each entr
   await tablet.sync();
   expect(stemsOf(await farm.admin.list('/harvests'))).toEqual([1, 2]);
   expect(tablet.disk.size('/queue/')).toBe(0);
+});
+
+test('Given a spray set aside for stock, when it is fixed later, then it keeps the time at which it was entered', async () => {
+  tablet = await farm.tablet();
+  const saved = async (resource, input) => (await tablet.submit([create(resource, input)]))[0].record;
+  const item = await saved('items', { name: 'Abamectin', unit: 'L' });
+  const lines = [{ item_id: item.id, dose_per_l: 2 }];
+  const { id } = await saved('applications', {
+    type: 'spray',
+    block_ids: [farm.planting.block_id],
+    water_l: 1000,
+    lines,
+  });
+  const write = { resource: 'applications', action: 'record', id, input: { operator: 'Team 1' } };
+  await setAside(tablet.user, write, await tablet.submit([write]).catch((refusal) => refusal));
+  const [entry] = tablet.user.store.entries;
+
+  await saved('stock-moves', { item_id: item.id, kind: 'adjust', qty: 2, reason: 'Count' });
+  await fix(tablet.user, entry.id, { operator: 'Team 2', applied_at: null });
+  await tablet.user.sync.now();
+
+  const stored = await farm.admin.read(`/applications/${id}`);
+  expect(stored).toMatchObject({ status: 'done', operator: 'Team 2', applied_at: entry.body.updated_at });
 });
