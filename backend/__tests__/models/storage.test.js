@@ -36,7 +36,9 @@ describe('The schema', () => {
 
   test('Given the migrated database, then it has exactly the tables, columns and types of the models', async () => {
     const tables = await sequelize.getQueryInterface().showAllTables();
-    expect(tables.sort()).toEqual([...Object.keys(sequelize.models), 'schema_migrations'].sort());
+    expect(tables.filter((name) => !name.startsWith('sqlite_')).sort()).toEqual(
+      [...Object.keys(sequelize.models), 'schema_migrations'].sort(),
+    );
 
     for (const [table, model] of Object.entries(sequelize.models)) {
       const declared = Object.entries(model.getAttributes()).map(([name, { type }]) => [name, kindOf(type)]);
