@@ -236,3 +236,20 @@ test('Given the customers, when one is added, edited and archived, then the list
   await button(page, 'Archive').click();
   await expect(row(page, 'Blumen Berlin')).toHaveText(/Archived.*Pays on invoice/);
 });
+
+test('Given typed prices, when the customer changes the currency, then the user is told to check them', async ({
+  page,
+  admin,
+}) => {
+  const farm = await setUpSales(admin);
+  await admin.create('customers', { name: 'Blumen Berlin', currency: 'EUR' });
+  const order = await farm.order([[400]], [], { ship_date: plusDays(admin.today, 30) });
+  await signIn(page, await admin.invite('sales'), `/orders/${order.id}`);
+  await row(page, 'Rhodos 50 cm').click();
+  await expect(text(page, 'No stems are on hand.')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Edit order').click();
+  await pick(page, 'Customer', 'Blumen Berlin');
+  await expect(byId(page, 'toast')).toContainText('The currency is now EUR. Check the prices.');
+  await expect(field(page, 'Price (EUR)')).toHaveValue('10');
+});

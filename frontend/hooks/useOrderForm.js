@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { gradedStockId, groupBy, isUnshipped, lineAmount, RESOURCES, sumOf } from '../../valueobjects/index.js';
+import { toast } from '../utils/feedback';
 import { lastPrices, linesWithin, supplyOf } from '../utils/orders';
 import { useLookup } from './useLookup';
 import { useRecord } from './useRecord';
@@ -26,6 +28,7 @@ function startOf(source, today, company) {
  * @param {{ id?: string, source?: object }} options the order to edit, or one to copy
  */
 export function useOrderForm({ id, source }) {
+  const { t } = useTranslation();
   const today = useToday();
   const { company } = useSession();
   const orders = useRecords('orders');
@@ -59,6 +62,13 @@ export function useOrderForm({ id, source }) {
       currency && line.stems && line.price !== undefined ? lineAmount(line.stems, line.price, currency) : undefined,
   }));
 
+  function followCustomer(customer) {
+    form.set('currency', customer.currency);
+    // Prices are not converted, and 25 shillings must not quietly become 25 euros.
+    if (customer.currency !== currency && typed.some(({ price }) => price))
+      toast(t('The currency is now {{currency}}. Check the prices.', { currency: customer.currency }), 'amber');
+  }
+
   const byVariety = useMemo(() => groupBy(balances.values(), ({ variety_id }) => variety_id), [balances]);
   const withinStock = form.refusal?.shortfalls ? linesWithin(input.lines, form.refusal.shortfalls) : [];
   return {
@@ -67,7 +77,7 @@ export function useOrderForm({ id, source }) {
     currency,
     total: sumOf(lines, ({ amount }) => amount ?? 0),
     availableOf: (varietyId) => sumOf(byVariety.get(varietyId) ?? [], ({ available }) => available),
-    followCustomer: (customer) => form.set('currency', customer.currency),
+    followCustomer,
     takeWhatThereIs: withinStock.length ? () => form.fill({ lines: withinStock }) : undefined,
   };
 }

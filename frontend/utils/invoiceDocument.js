@@ -7,10 +7,10 @@ import { cellName } from './stock';
 export function lineColumns({ currency, nameOf, t }) {
   const format = (amount) => formatMoney(amount, currency);
   return [
-    { key: 'variety_id', title: t('Variety and grade'), width: 160, format: (_id, line) => cellName(line, nameOf) },
+    { key: 'variety_id', title: t('Variety and grade'), width: 190, format: (_id, line) => cellName(line, nameOf) },
     { key: 'stems', title: t('Stems'), numeric: true, width: 84 },
-    { key: 'price', title: t('Price per stem'), numeric: true, width: 124, format },
-    { key: 'amount', title: t('Amount'), numeric: true, width: 164, format },
+    { key: 'price', title: t('Price per stem'), numeric: true, width: 116, format },
+    { key: 'amount', title: t('Amount'), numeric: true, width: 150, format },
   ];
 }
 

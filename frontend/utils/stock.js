@@ -5,6 +5,7 @@ import {
   formatNumber,
   gradedStockId,
   isDueSoon,
+  isUnshipped,
   oldStems,
   stemsByCell,
 } from '../../valueobjects/index.js';
@@ -22,15 +23,16 @@ export const ageText = (days) => (days === 0 ? i18n.t('Today') : i18n.t('{{days}
 export const stemsByStockId = (rows) => new Map(stemsByCell(rows).map((cell) => [gradedStockId(cell), cell.stems]));
 
 /**
- * Every balance, and every cell that is only requested, with `requested` (due within seven days and not confirmed),
+ * Every balance, and every cell that is only on order, with `requested` (due within seven days and not confirmed),
  * `old` (stems past the company's limit) and `age` (days since its oldest stems were graded; null without any).
  */
 export function stockCells({ balances, orders, today, maxAgeDays }) {
-  const wanted = orders
-    .filter((order) => order.status === 'requested' && isDueSoon(order, today))
-    .flatMap(({ lines }) => lines);
-  const requested = stemsByStockId(wanted);
-  const byId = new Map([...stemsByCell(wanted).map(emptyStock), ...balances].map((stock) => [stock.id, stock]));
+  const linesOf = (some) => some.flatMap(({ lines }) => lines);
+  const requested = stemsByStockId(
+    linesOf(orders.filter((order) => order.status === 'requested' && isDueSoon(order, today))),
+  );
+  const onOrder = stemsByCell(linesOf(orders.filter(isUnshipped)));
+  const byId = new Map([...onOrder.map(emptyStock), ...balances].map((stock) => [stock.id, stock]));
   return [...byId.values()].map((stock) => ({
     ...stock,
     requested: requested.get(stock.id) ?? 0,

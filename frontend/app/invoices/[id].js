@@ -125,29 +125,29 @@ export default function InvoiceRoute() {
         />
       </Grid>
       <Split weights={[2, 3]}>
-        <Card>
-          <Row testID="invoice-heading" gap={space.sm}>
-            <Text variant="title">{nameOf('customers', invoice.customer_id)}</Text>
-            <StatusTag status={status} />
-            {invoice.pending && <PendingMark />}
-          </Row>
-          <Details rows={details} />
-          <Grid>
-            <Button
-              kind="secondary"
-              icon="airplane-outline"
-              title={t('Open order')}
-              onPress={() => router.navigate(`/orders/${invoice.order_id}`)}
-            />
-            {makeVoid && (
-              <Button kind="danger" icon="close-circle-outline" title={t('Void invoice')} onPress={makeVoid} />
-            )}
-          </Grid>
-        </Card>
         <Column>
-          <OrderLines lines={pricedLines(invoice)} currency={currency} total={total} nameOf={nameOf} />
+          <Card>
+            <Row testID="invoice-heading" gap={space.sm}>
+              <Text variant="title">{nameOf('customers', invoice.customer_id)}</Text>
+              <StatusTag status={status} />
+              {invoice.pending && <PendingMark />}
+            </Row>
+            <Details rows={details} />
+            <Grid>
+              <Button
+                kind="secondary"
+                icon="airplane-outline"
+                title={t('Open order')}
+                onPress={() => router.navigate(`/orders/${invoice.order_id}`)}
+              />
+              {makeVoid && (
+                <Button kind="danger" icon="close-circle-outline" title={t('Void invoice')} onPress={makeVoid} />
+              )}
+            </Grid>
+          </Card>
           {status !== 'void' && <Payments invoice={invoice} onOpen={setPayment} />}
         </Column>
+        <OrderLines lines={pricedLines(invoice)} currency={currency} total={total} nameOf={nameOf} />
       </Split>
       {payment && (
         <PaymentDialog invoice={invoice} balance={balance} payment={payment} onClose={() => setPayment(null)} />

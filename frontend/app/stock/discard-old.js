@@ -5,7 +5,7 @@ import { Button, Card, Empty, FormScreen, Screen, Tag, Text } from '../../compon
 import { StemsSheet } from '../../components/stock/StemsSheet';
 import { useOldStockDiscard } from '../../hooks/useOldStockDiscard';
 import { useSession } from '../../hooks/useSession';
-import { stemsText } from '../../utils/stock';
+import { ageText, stemsText } from '../../utils/stock';
 
 export default function DiscardOldRoute() {
   const { t } = useTranslation();
@@ -24,11 +24,7 @@ export default function DiscardOldRoute() {
   }
   const sheet = rows.map(({ name, old, on_hand, age, short }) => ({
     title: name,
-    subtitle: t('{{old}} old of {{all}} on hand, up to day {{age}}', {
-      old: formatNumber(old),
-      all: formatNumber(on_hand),
-      age,
-    }),
+    subtitle: `${ageText(age)} · ${t('{{old}} old of {{all}} on hand', { old: formatNumber(old), all: formatNumber(on_hand) })}`,
     tags: short > 0 && <Tag tone="red" label={t('Leaves orders short by {{stems}}', { stems: formatNumber(short) })} />,
   }));
   return (

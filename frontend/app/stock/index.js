@@ -19,7 +19,7 @@ function Correction({ onClose }) {
   return <AdjustmentDialog kind="correction" adjustment={adjustment} onClose={onClose} />;
 }
 
-function StockList({ cells }) {
+function StockList({ cells, countButton }) {
   const { t } = useTranslation();
   const { show } = useLocalSearchParams();
   const { optionsOf } = useNames();
@@ -51,9 +51,10 @@ function StockList({ cells }) {
   return (
     <>
       <StockFigures figures={totals} />
-      <Grid min={320}>
+      <Grid min={300}>
         <SearchBox value={query} onChange={setQuery} />
         <Tabs options={views} value={view} onChange={setView} />
+        {countButton}
       </Grid>
       <Chips
         label={t('Show')}
@@ -81,32 +82,40 @@ export default function StockRoute() {
   const [correcting, setCorrecting] = useState(false);
   const { old } = stockTotals(cells);
   const openGrading = () => router.navigate('/grading');
+  const countButton = mayAdjust && (
+    <Button
+      kind="secondary"
+      icon="create-outline"
+      title={t('Enter a stock count')}
+      onPress={() => setCorrecting(true)}
+    />
+  );
   return (
     <Screen title={t('Graded stock')}>
-      {old > 0 && (
-        <AlertStrip
-          tone="amber"
-          text={t('Past the {{days}}-day limit: {{stems}}.', { days: company.max_age_days, stems: stemsText(old) })}
-          onPress={() => router.navigate('/stock/discard-old')}
-        />
+      {(old > 0 || unclosed > 0) && (
+        <Grid min={480}>
+          {old > 0 && (
+            <AlertStrip
+              tone="amber"
+              text={t('Past the {{days}}-day limit: {{stems}}. Tap to discard.', {
+                days: company.max_age_days,
+                stems: stemsText(old),
+              })}
+              onPress={() => router.navigate('/stock/discard-old')}
+            />
+          )}
+          {unclosed > 0 && <UnclosedStrip stems={unclosed} onPress={openGrading} />}
+        </Grid>
       )}
-      <UnclosedStrip stems={unclosed} onPress={openGrading} />
       {cells.length > 0 ? (
-        <StockList cells={cells} />
+        <StockList cells={cells} countButton={countButton} />
       ) : (
         <Card>
           <Empty icon="snow" hint={t('No graded stock yet. Stems arrive here when a grading session is closed.')}>
             <Button icon="keypad" title={t('Go to grading')} onPress={openGrading} />
+            {countButton}
           </Empty>
         </Card>
-      )}
-      {mayAdjust && (
-        <Button
-          kind="secondary"
-          icon="create-outline"
-          title={t('Enter a stock count')}
-          onPress={() => setCorrecting(true)}
-        />
       )}
       {correcting && <Correction onClose={() => setCorrecting(false)} />}
     </Screen>

@@ -11,8 +11,15 @@ export function ShipDialog({ shipment: { form, lines, stems, total }, currency, 
     subtitle: t('Ordered: {{stems}}', { stems: formatNumber(line.ordered) }),
     tags: line.stems === 0 && <Tag tone="muted" label={t('Not shipped')} />,
   }));
-  const sheet = (
-    <>
+  return (
+    <FormDialog
+      form={form}
+      width={680}
+      title={t('Ship order')}
+      submitTitle={t('Ship')}
+      ui={{ lines: { hidden: true }, awb: { hint: t('It can be added later.') } }}
+      onClose={onClose}
+    >
       <Text tone="muted">{t('Enter the stems that really left. The invoice will be for these.')}</Text>
       <Card flush>
         <StemsSheet form={form} rows={rows} />
@@ -23,17 +30,6 @@ export function ShipDialog({ shipment: { form, lines, stems, total }, currency, 
           [t('Total'), formatMoney(total, currency)],
         ]}
       />
-    </>
-  );
-  return (
-    <FormDialog
-      form={form}
-      width={680}
-      title={t('Ship order')}
-      submitTitle={t('Ship')}
-      ui={{ lines: { hidden: true }, awb: { hint: t('It can be added later.') } }}
-      above={sheet}
-      onClose={onClose}
-    />
+    </FormDialog>
   );
 }

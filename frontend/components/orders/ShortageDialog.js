@@ -15,7 +15,7 @@ export function ShortageDialog({ order, refusal, nameOf, onTake, onClose }) {
     </Grid>
   );
   return (
-    <Dialog title={t('Not enough stock')} tone="red" onClose={onClose} actions={actions}>
+    <Dialog title={t('Not enough stock')} tone="red" width={680} onClose={onClose} actions={actions}>
       <RefusalStrip refusal={refusal} nameOf={nameOf} />
       <Text>
         {offered

@@ -21,7 +21,7 @@ export function StatusTrail({ order }) {
         const state = index > reached ? 'ahead' : order.pending_actions?.includes(action) ? 'pending' : 'done';
         const { icon, tone } = LOOKS[state];
         return (
-          <View key={status} testID={`step:${status}:${state}`} style={styles.step}>
+          <View key={status} testID={`step:${status}:${state}`} style={[styles.step, !phone && styles.even]}>
             <View style={styles.marker}>
               <View style={[styles.rule, index === 0 && styles.unseen]} />
               <Icon name={icon} size={28} color={tones[tone].strong} />
@@ -45,7 +45,9 @@ export function StatusTrail({ order }) {
 
 const styles = StyleSheet.create({
   trail: { ...surface, flexDirection: 'row', paddingVertical: space.md },
-  step: { flex: 1, gap: 2 },
+  // On a phone a step is as wide as its word, which would otherwise break in Kiswahili.
+  step: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  even: { flexBasis: 0 },
   marker: { flexDirection: 'row', alignItems: 'center' },
   rule: { flex: 1, height: 2, backgroundColor: colors.line },
   unseen: { opacity: 0 },

@@ -23,6 +23,7 @@ export function AdjustmentDialog({ kind, name, adjustment: { form, way, before, 
       ],
     },
     stems: { label: discard ? t('Stems to discard') : stemsLabels[way] },
+    reason: { full: true },
   };
   const possible = after?.on_hand >= 0;
   return (

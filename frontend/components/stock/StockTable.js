@@ -41,17 +41,17 @@ export function StockTable({ cells, totals, onOpen, empty }) {
     {
       key: 'name',
       title: t('Variety and grade'),
-      width: 160,
+      width: phone ? 160 : 176,
       render: (cell) => <Name cell={cell} compact={phone} />,
     },
-    !phone && { key: 'age', title: t('Oldest'), width: wide ? 150 : 108, render: (cell) => <Age cell={cell} /> },
+    !phone && { key: 'age', title: t('Oldest'), width: wide ? 150 : 100, render: (cell) => <Age cell={cell} /> },
     stems('on_hand', t('On hand'), { tone: ({ on_hand }) => (on_hand < 0 ? 'red' : undefined) }),
     !phone && stems('allocated', t('Allocated'), { format: dashForZero }),
     stems('available', t('Available'), { tone: ({ available }) => (available ? 'green' : 'muted') }),
     !phone && stems('short', t('Short'), { format: dashForZero, tone: ({ short }) => (short ? 'red' : undefined) }),
     !phone &&
       stems('requested', t('Requested, 7 days'), {
-        width: 104,
+        width: 96,
         format: dashForZero,
         tone: ({ requested, available }) => (requested > available ? 'amber' : undefined),
       }),

@@ -5,6 +5,7 @@ import { formatDay, gradedStockId, holdsStock, isUnshipped } from '../../../../v
 import {
   Button,
   Card,
+  Column,
   Details,
   FormDialog,
   Grid,
@@ -14,6 +15,7 @@ import {
   space,
   Split,
   Text,
+  useLayout,
 } from '../../../components';
 import { OrderLines } from '../../../components/orders/OrderLines';
 import { OrderNotices } from '../../../components/orders/OrderNotices';
@@ -68,6 +70,7 @@ export default function OrderRoute() {
   const { nameOf } = useNames();
   const today = useToday();
   const can = useCan();
+  const { wide } = useLayout();
   const [dialog, setDialog] = useState(null);
   if (!order) {
     return (
@@ -89,6 +92,13 @@ export default function OrderRoute() {
   };
   const { next, others } = orderButtons({ order, run, can, t });
   const openStock = (line) => router.navigate(`/stock/${gradedStockId(line)}`);
+  const otherButtons = (
+    <Grid min={wide ? 190 : 225}>
+      {others.map((button) => (
+        <Button key={button.title} kind="secondary" {...button} />
+      ))}
+    </Grid>
+  );
   return (
     <Screen title={t('Order')} actions={next && <Button large loading={actions.justMoved} {...next} />}>
       <OrderNotices
@@ -99,7 +109,10 @@ export default function OrderRoute() {
       />
       {order.status !== 'cancelled' && <StatusTrail order={order} />}
       <Split weights={[1, 2]}>
-        <Summary order={order} customer={nameOf('customers', order.customer_id)} today={today} />
+        <Column>
+          <Summary order={order} customer={nameOf('customers', order.customer_id)} today={today} />
+          {wide && otherButtons}
+        </Column>
         <OrderLines
           lines={lines}
           currency={order.currency}
@@ -109,11 +122,7 @@ export default function OrderRoute() {
           onOpen={isUnshipped(order) ? openStock : undefined}
         />
       </Split>
-      <Grid min={225}>
-        {others.map((button) => (
-          <Button key={button.title} kind="secondary" {...button} />
-        ))}
-      </Grid>
+      {!wide && otherButtons}
       {dialog === 'ship' && <Shipment order={order} onClose={close} />}
       {dialog === 'shipping' && <ShippingDetails order={order} onClose={close} />}
       {actions.shortage && (
