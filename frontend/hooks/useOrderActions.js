@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, toastSaved } from '../utils/feedback';
 import { useGoBack } from '../utils/navigation';
@@ -18,22 +18,21 @@ export function useOrderActions(id) {
   const goBack = useGoBack();
   const attention = useAttention('orders');
   const [shortage, setShortage] = useState(null);
-  const [justMoved, setJustMoved] = useState(false);
+  const [moving, setMoving] = useState(false);
   const refused = attention.entries.filter(({ record_id }) => record_id === id);
 
-  useEffect(() => {
-    if (!justMoved) return undefined;
-    const timer = setTimeout(() => setJustMoved(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [justMoved]);
+  /** Keeps `moving` set until the write is answered, and a moment longer. */
+  function move(write) {
+    setMoving(true);
+    return write.finally(() => setTimeout(() => setMoving(false), DOUBLE_TAP_MS));
+  }
 
   /** With `lines`, the order is first cut down to them. */
   async function allocate(lines) {
     const write = (action, input) => ({ resource: 'orders', id, action, input });
     try {
-      const results = await writes.several([...(lines ? [write('update', { lines })] : []), write('confirm')]);
+      const results = await move(writes.several([...(lines ? [write('update', { lines })] : []), write('confirm')]));
       setShortage(null);
-      setJustMoved(true);
       toastSaved(results.at(-1), t('Order confirmed. Its stems are allocated.'));
     } catch (error) {
       if (!error.shortfalls) throw error;
@@ -46,8 +45,7 @@ export function useOrderActions(id) {
 
   async function act(action, done, question) {
     if (question && !(await confirm({ ...question, cancel: t('Keep it') }))) return;
-    toastSaved(await writes.act('orders', id, action), done);
-    setJustMoved(true);
+    toastSaved(await move(writes.act('orders', id, action)), done);
   }
 
   async function remove() {
@@ -60,7 +58,7 @@ export function useOrderActions(id) {
   return {
     refused,
     shortage,
-    justMoved,
+    moving,
     allocate,
     remove,
     dismissShortage: () => setShortage(null),

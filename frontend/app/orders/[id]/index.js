@@ -100,7 +100,7 @@ export default function OrderRoute() {
     </Grid>
   );
   return (
-    <Screen title={t('Order')} actions={next && <Button large loading={actions.justMoved} {...next} />}>
+    <Screen title={t('Order')} actions={next && <Button large loading={actions.moving} {...next} />}>
       <OrderNotices
         order={order}
         refused={actions.refused}
