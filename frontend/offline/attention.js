@@ -47,8 +47,7 @@ export const discard = (user, ids) =>
     const { store } = user;
     const withChanges = (entry) => [
       entry,
-      // The reject that was to replace a count has the count's id.
-      ...heldOnSameRecord(store, entry).filter((held) => entry.action === 'create' || held.resource !== entry.resource),
+      ...(entry.action === 'create' ? heldOnSameRecord(store, entry) : []),
       ...store.entries.filter(({ id, replaces }) => replaces === entry.id && entry.holds.includes(id)),
     ];
     return store.drop(refusedAmong(store, ids).flatMap(withChanges));
