@@ -187,3 +187,22 @@ test('Given thirty lines, when they are typed without a pause, then no digit is 
   await save(page);
   await expect.poll(() => stored(admin)).toEqual(counts);
 });
+
+test('Given a spray record that was refused for stock, when the sheet is opened, then it warns all the same', async ({
+  page,
+  admin,
+}) => {
+  const spray = await scheduleSpray(admin, await plant(admin, 'A', 'Athena'), 0.5);
+  await signIn(page, admin, `/spraying/${spray.id}`);
+  await button(page, 'Record application').click();
+  await fill(dialog(page), { Operator: 'Team 1' });
+  await button(dialog(page), 'Confirm').click();
+  await expect(dialog(page)).toContainText('short by 0.5');
+  await button(dialog(page), 'Cancel').click();
+  await page.goto('/');
+  await expect(text(page, '1 entry was refused and needs attention.')).toBeVisible();
+
+  await button(page, 'Harvest').click();
+  await box(page, 'A · Athena').fill('100');
+  await expect(text(page, 'Inside a pre-harvest interval: A.')).toBeVisible();
+});

@@ -67,7 +67,7 @@ export function useDashboard() {
     [
       count(t('Scouting alerts'), '/scouting', alerts, 'red'),
       count(t('Low-stock items'), low.length ? '/stores?filter=low' : '/stores', low, 'amber'),
-      count(t('Orders due in 7 days'), '/orders', due),
+      count(t('Orders due in 7 days'), '/orders?show=due', due),
     ].concat(profit),
   ];
 }

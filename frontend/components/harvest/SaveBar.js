@@ -46,6 +46,6 @@ export function SaveBar({ toSave, faulty, barredBlocks, onSave }) {
 const styles = StyleSheet.create({
   stack: { gap: space.xs },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  total: { flex: 2 },
-  save: { flex: 3 },
+  total: { flex: 1 },
+  save: { flex: 1 },
 });
