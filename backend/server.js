@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
 import { createApp } from './app.js';
 import { readSettings } from './config/settings.config.js';
 import { BackupsService } from './services/backups.service.js';
 import { SystemService } from './services/system.service.js';
 import { closerOf } from './utils/closing.util.js';
+import { serverFor } from './utils/http-server.util.js';
 
 // Longer than a tablet's five seconds between polls, so that it keeps one connection.
 const KEEP_ALIVE_MS = 65_000;
@@ -25,13 +25,12 @@ async function listen(server, { port, host }) {
 
 try {
   const settings = readSettings();
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+  const app = createApp(settings);
+  const server = serverFor(app, { keepAliveTimeout: KEEP_ALIVE_MS });
   const closeServer = closerOf(server);
   // The port comes first, so that a second start fails before it can migrate the database under the first.
-  const ready = listen(server, settings)
-    .then(() => SystemService.open(settings))
-    .then(() => createApp(settings));
-  server.on('request', async (req, res) => (await ready)(req, res));
+  const ready = listen(server, settings).then(() => SystemService.open(settings));
+  server.on('request', (req, res) => ready.then(() => app(req, res)));
   await ready;
   SystemService.refuseToWait();
   const stopBackups = BackupsService.keepDaily(settings);
