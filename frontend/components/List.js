@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { Empty, Loading } from './Empty';
 import { SearchBox } from './Input';
 import { ListRow } from './ListRow';
-import { space, surface } from './theme';
+import { listSurface, space } from './theme';
 
 /**
  * A searchable list that fills a `Screen scroll={false}`. `row(record)` gives the props of its `ListRow`, whose title,
@@ -29,7 +29,7 @@ export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filte
       <SearchBox value={query} onChange={setQuery} />
       {filters}
       <FlatList
-        style={styles.rows}
+        style={listSurface}
         contentContainerStyle={styles.grow}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={15}
@@ -55,6 +55,5 @@ export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filte
 
 const styles = StyleSheet.create({
   list: { flex: 1, gap: space.md },
-  rows: { ...surface, overflow: undefined, flex: 1 },
   grow: { flexGrow: 1 },
 });

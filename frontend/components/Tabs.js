@@ -9,7 +9,13 @@ const wording = ({ label, count }) => (count === undefined ? label : `${label} (
 export function Tabs({ options, value, onChange, style }) {
   return (
     <View style={[surface, style]}>
-      <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.grow}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.grow}
+      >
         {options.map((option) => {
           const chosen = option.value === value;
           return (

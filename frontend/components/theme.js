@@ -29,14 +29,18 @@ export const type = {
   small: { fontSize: 14, lineHeight: 20 },
 };
 
-/** A white card on the page. */
-export const surface = {
+const card = {
   backgroundColor: colors.card,
   borderRadius: radius,
   borderWidth: 1,
   borderColor: colors.line,
-  overflow: 'hidden',
 };
+
+/** A white card on the page. */
+export const surface = { ...card, overflow: 'hidden' };
+
+/** The same for a list that fills its place. Any `overflow` of ours, even undefined, would stop it scrolling on a tablet. */
+export const listSurface = { ...card, flex: 1 };
 
 export const paperTheme = {
   ...MD3LightTheme,

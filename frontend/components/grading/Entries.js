@@ -69,7 +69,7 @@ export function LastEntries({ entries, onUndo, style, ...props }) {
   );
   return (
     <Card flush title={t('Last entries')} style={style}>
-      <ScrollView contentContainerStyle={styles.grow}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
         {entries.slice(0, LAST_ENTRIES).map((row) => (
           <Entry key={row.id} row={row} onUndo={undoOnce} {...props} />
         ))}

@@ -34,7 +34,7 @@ export function Tiles({ options, stems = {}, columns, style, ...tile }) {
   );
   return (
     <View style={style}>
-      <ScrollView contentContainerStyle={styles.tiles}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tiles}>
         {rows.map((row, index) => (
           <View key={index} style={styles.row}>
             {row.map((option, column) => (

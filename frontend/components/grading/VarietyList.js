@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { SearchBox } from '../Input';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
-import { colors, space, surface, useLayout } from '../theme';
+import { colors, listSurface, space, useLayout } from '../theme';
 
 const FITS_WITHOUT_SEARCH = 8;
 
@@ -45,7 +45,7 @@ export const VarietyList = memo(function VarietyList({ varieties, value, onChoos
       <FlatList
         role="radiogroup"
         aria-label={t('Variety')}
-        style={styles.list}
+        style={listSurface}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
         data={search(varieties, query, ({ label }) => label)}
@@ -58,7 +58,6 @@ export const VarietyList = memo(function VarietyList({ varieties, value, onChoos
 
 const styles = StyleSheet.create({
   column: { gap: space.sm },
-  list: { ...surface, overflow: undefined, flex: 1 },
   fill: { flex: 1 },
   row: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { Empty } from '../Empty';
-import { surface, useLayout } from '../theme';
+import { listSurface, useLayout } from '../theme';
 import { SheetLine } from './SheetLine';
 
 /** The column that is typed down. Its `ref` has `focusFirst()`. */
@@ -25,7 +25,7 @@ export function Sheet({ ref, lines, disabled, onType, onLeave }) {
 
   return (
     <FlatList
-      style={styles.sheet}
+      style={listSurface}
       contentContainerStyle={styles.grow}
       keyboardShouldPersistTaps="handled"
       // A box that Android has clipped away cannot take the focus.
@@ -46,4 +46,4 @@ export function Sheet({ ref, lines, disabled, onType, onLeave }) {
   );
 }
 
-const styles = StyleSheet.create({ sheet: { ...surface, overflow: undefined, flex: 1 }, grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
