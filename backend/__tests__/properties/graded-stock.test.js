@@ -13,8 +13,8 @@ const server = serverForFile();
 
 const stems = fc.integer({ min: 1, max: 60 });
 const pick = fc.nat(59);
-const WEIGHTS = { count: 7, reject: 2, correct: 2, move: 2, undo: 1, close: 4, reopen: 3, adjust: 3 };
-Object.assign(WEIGHTS, { order: 3, advance: 9, relist: 3, anyAction: 2 });
+const WEIGHTS = { count: 7, reject: 2, correct: 2, move: 2, undo: 1, close: 6, reopen: 3, adjust: 4 };
+Object.assign(WEIGHTS, { order: 3, advance: 10, relist: 2, useUp: 3, anyAction: 4 });
 const step = fc.record({
   kind: fc.constantFrom(...Object.entries(WEIGHTS).flatMap(([kind, weight]) => Array(weight).fill(kind))),
   a: pick,
@@ -30,6 +30,18 @@ const batch = fc.record({
 const NEXT_ACTION = { requested: 'confirm', confirmed: 'pack', packed: 'ship', shipped: 'deliver' };
 const nth = (list, index) => list[index % list.length];
 
+/** Raises a line of a confirmed order by all that is available, and by `beyond` more. */
+function raisedToTheLimit(model, index, beyond) {
+  const order = nth(
+    model.all('orders').filter(({ status }) => status === 'confirmed' || status === 'packed'),
+    index,
+  );
+  if (!order) return undefined;
+  const [first, ...others] = order.lines;
+  const lines = [{ ...first, stems: first.stems + model.stock(first).available + beyond }, ...others];
+  return { name: 'orders', verb: 'update', id: order.id, body: { lines } };
+}
+
 /** Turns a random step into a write to records that exist, or into nothing when there are none yet. */
 function writeFor({ kind, a, b, stems, lines: wanted }, { model, cells, farm }) {
   const session = nth(model.all('grading-sessions'), a);
@@ -38,7 +50,9 @@ function writeFor({ kind, a, b, stems, lines: wanted }, { model, cells, farm }) 
   const lines = wanted.map(([index, stems]) => ({ ...nth(cells, index), stems, price: 1 }));
   const create = (name, body) => ({ name, verb: 'create', id: randomUUID(), body });
   const on = (name, record, verb, body = {}) => record && { name, verb, id: record.id, body };
-  const [row, order] = [nth(model.all(rows), b), nth(model.all('orders').slice(-3), a)];
+  const [row, order] = [nth(model.all(rows), b), nth(model.all('orders'), a)];
+  const unfinished = model.all('orders').filter(({ status }) => NEXT_ACTION[status]);
+  const [next, held] = [nth(unfinished, a), unfinished.findLast(({ status }) => status === 'confirmed')];
   const adjustment = { kind: a % 3 ? 'correction' : 'discard', stems: a % 3 === 1 ? stems : -stems };
   return {
     count: create('grade-counts', { session_id: session.id, ...cell, stems }),
@@ -55,9 +69,14 @@ function writeFor({ kind, a, b, stems, lines: wanted }, { model, cells, farm }) 
     reopen: on('grading-sessions', session, 'reopen'),
     adjust: create('graded-adjustments', { ...cell, ...adjustment, date: daysAgo(stems % 12), reason: 'Count' }),
     order: create('orders', { customer_id: farm.customer.id, ship_date: today(), lines }),
-    advance: on('orders', order, NEXT_ACTION[order?.status] ?? 'confirm'),
+    advance: on('orders', next, NEXT_ACTION[next?.status]),
     relist: on('orders', order, 'update', { lines }),
-    anyAction: on('orders', order, nth(['release', 'release', 'cancel', 'delete', 'ship', 'confirm'], b)),
+    useUp: raisedToTheLimit(model, a, b % 2),
+    anyAction: on(
+      'orders',
+      b % 2 ? order : held,
+      nth(['release', 'release', 'cancel', 'delete', 'ship', 'confirm'], stems),
+    ),
   }[kind];
 }
 
@@ -103,6 +122,11 @@ async function createWorld() {
     const body = { farm_id: farm.farm.id, date: daysAgo(days), batch };
     model.apply({ name: 'grading-sessions', verb: 'create', id: sessionId(body), body });
     await farm.admin.create('grading-sessions', body);
+  }
+  for (const cell of cells) {
+    const body = { ...cell, kind: 'correction', stems: 40, date: daysAgo(2), reason: 'Opening count' };
+    const { id } = await farm.admin.create('graded-adjustments', body);
+    model.apply({ name: 'graded-adjustments', verb: 'create', id, body });
   }
   return { farm, varieties, cells, model };
 }
@@ -177,19 +201,18 @@ test('Given any mix of grading, adjustments and orders, then answers, figures an
     for (const name of [...Object.keys(world.model.tables), 'graded-stock'])
       expect(tablet.tables[name] ?? {}).toEqual(byId(await admin.list(`/${name}`)));
   });
-  await fc.assert(days, { seed: 2027, numRuns: 8 * EFFORT, endOnFailure: true });
+  await fc.assert(days, { seed: 2027, numRuns: 10 * EFFORT, endOnFailure: true });
 
   // The runs are only worth something while they reach these.
-  expect([...seen]).toEqual(
-    expect.arrayContaining([
-      'orders deliver taken',
-      'orders release taken',
-      'orders confirm insufficient_stock',
-      'orders update insufficient_stock',
-      'graded-adjustments create insufficient_stock',
-      'grade-counts update session_closed',
-      'grading-sessions reopen taken',
-      'grading-sessions close earlier_write_refused',
-    ]),
-  );
+  const wanted = [
+    'orders deliver taken',
+    'orders release taken',
+    'orders confirm insufficient_stock',
+    'orders update insufficient_stock',
+    'graded-adjustments create insufficient_stock',
+    'grade-counts update session_closed',
+    'grading-sessions reopen taken',
+    'grading-sessions close earlier_write_refused',
+  ];
+  expect(wanted.filter((answer) => !seen.has(answer))).toEqual([]);
 });
