@@ -46,10 +46,10 @@ export function createApi(server) {
     weather: (farm_id) =>
       request({ url: '/weather', params: { farm_id }, timeout: WEATHER_TIMEOUT_MS }).then(expecting('at')),
 
-    /** The text of a report's CSV file, with the byte order mark that Excel needs. */
+    /** The text of a report's CSV file, with the byte order mark that Excel needs and most decoders take off. */
     async csv(name, params) {
       const { data } = await request({ url: `/reports/${name}`, params: { ...params, format: 'csv' }, file: 'text' });
-      return `\uFEFF${data}`;
+      return data.replace(/^\uFEFF?/, '\uFEFF');
     },
 
     uploadPhoto(observationId, photo) {

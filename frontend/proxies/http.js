@@ -44,8 +44,10 @@ export function createRequest({ serverUrl, token, timeout = TIMEOUT_MS }) {
   });
 
   return async ({ file, ...config }) => {
+    const deadline = Date.now() + (config.timeout ?? timeout);
     const response = await client.request({ ...config, responseType: file ?? 'text' }).catch((error) => {
-      throw unreachable({ timedOut: error.code === 'ETIMEDOUT' });
+      // Android reports a call that ran out of time as any other network error.
+      throw unreachable({ timedOut: error.code === 'ETIMEDOUT' || Date.now() >= deadline });
     });
     if (response.status >= 300) throw failureOf(response);
     const answer = file ? !response.headers['content-type']?.includes('html') && response : parseJson(response.data);

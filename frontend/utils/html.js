@@ -7,7 +7,8 @@ const escape = (text) => String(text).replace(/[&<>"']/g, (character) => ENTITIE
 
 const STYLE = `
   @page { size: A4; margin: 16mm }
-  body { margin: 0; font: 10.5pt/1.4 system-ui, sans-serif; color: ${colors.text}; print-color-adjust: exact }
+  body { margin: 0; font: 10.5pt/1.4 system-ui, sans-serif; color: ${colors.text}; print-color-adjust: exact;
+    -webkit-print-color-adjust: exact }
   header { display: flex; justify-content: space-between; align-items: baseline; gap: 8mm; border-bottom: 2px solid ${colors.primary} }
   h1 { margin: 0 0 2mm; font-size: 19pt; color: ${colors.primary} }
   h2 { margin: 7mm 0 0; font-size: 12pt; break-after: avoid }

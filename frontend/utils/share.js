@@ -5,6 +5,8 @@ import { fileName } from './fileName';
 
 /** A4 in points. The printer's own default is US Letter. */
 const A4 = { width: 595, height: 842 };
+/** The page's own 16 mm, for iOS, which takes no margins from CSS. Android ignores these. */
+const MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };
 
 /** Offers `text` to the tablet's share sheet as `<name>.csv`. */
 export async function shareCsv(name, text) {
@@ -16,7 +18,7 @@ export async function shareCsv(name, text) {
 
 /** Offers a page from `htmlDocument` to the share sheet as `<name>.pdf`. */
 export async function sharePdf(name, html) {
-  const printed = await printToFileAsync({ html, ...A4 });
+  const printed = await printToFileAsync({ html, ...A4, margins: MARGINS });
   const file = new File(Paths.cache, fileName(name, 'pdf'));
   await new File(printed.uri).move(file, { overwrite: true });
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });

@@ -28,6 +28,18 @@ test('Given a page, when it is shared twice, then the newer A4 PDF is offered un
   await sharePdf('INV-000001', 'first');
   await sharePdf('INV-000001', 'second');
 
-  expect(printToFileAsync).toHaveBeenLastCalledWith({ html: 'second', width: 595, height: 842 });
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    html: 'second',
+    width: 595,
+    height: 842,
+    margins: { top: 45, right: 45, bottom: 45, left: 45 },
+  });
   expect(await lastShared()).toEqual({ name: 'INV-000001.pdf', mimeType: 'application/pdf', text: 'second' });
+});
+
+test('Given a name with signs that a file URI cannot hold, when it is shared, then only its letters stay', async () => {
+  await shareCsv('Mũthoni [casual] {2}', '\uFEFFname');
+
+  expect((await lastShared()).name).toBe(encodeURI('Mũthoni-casual-2-.csv'));
+  expect([...(await new File(shareAsync.mock.lastCall[0]).bytes()).slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { failureText } from '../../utils/feedback';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -14,6 +15,10 @@ export function ServerAddress({ value, onSave }) {
     return <Button kind="quiet" icon="server-outline" title={value} onPress={() => setTyped(value)} />;
 
   async function save() {
+    // The system would refuse every request, which would look like a lack of signal.
+    if (Platform.OS === 'android' && !__DEV__ && /^\s*http:/i.test(typed)) {
+      return setError(t('This app needs an address that starts with https://.'));
+    }
     try {
       await onSave(typed);
       setError(null);
