@@ -13,7 +13,7 @@ test('Check 9: 20 days at 500 less 1,000 is 9,000 net, and paying adds that Payr
   await expect(row(page, 'KES 500.00 a day')).toBeVisible();
 
   await tab(page, 'Pay runs').click();
-  await button(page, 'New pay run').click();
+  await button(page, 'Add pay run').click();
   await fill(page, { 'Working days': 20, Deductions: '11,000' });
   await button(page, 'Fill empty days with the working days').click();
   await button(page, 'Save').click();

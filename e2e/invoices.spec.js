@@ -13,7 +13,7 @@ test('Check 8: an invoice of 1,000 on 30-day terms is overdue when unpaid after 
   await admin.create('invoices', { order_id: other.id, issued_on: plusDays(admin.today, -30) });
   await signIn(page, await admin.invite('finance'), '/invoices');
 
-  await button(page, 'New invoice').click();
+  await button(page, 'Add invoice').click();
   await expect(row(page, 'Nairobi Blooms')).toHaveText([/100 stems/]);
   await row(page, '100 stems').click();
   await fill(page, { 'Issued on': plusDays(admin.today, -31) });

@@ -21,7 +21,7 @@ test('Check 7: an order for 600 stems when 500 are available is refused with its
   const farm = await setUpSales(admin);
   await farm.grade({ '50 cm': 500 });
   await signIn(page, await admin.invite('sales'), '/orders');
-  await button(page, 'New order').click();
+  await button(page, 'Add order').click();
   await pick(page, 'Customer', 'Aalsmeer Flowers');
   const line = await typeLine(page, 0, '50 cm', { Stems: 600, 'Price (KES)': '12.5' });
   await expect(line).toContainText('500 available, short by 100');
@@ -69,8 +69,8 @@ test('Given no customer, when the first order is typed, then one is added and se
   await admin.create('varieties', { name: 'Rhodos' });
   await signIn(page, await admin.invite('sales'), '/orders');
   await expect(text(page, 'No orders are waiting to ship.')).toBeVisible();
-  await button(page, 'New order').click();
-  await button(page, 'New customer').click();
+  await button(page, 'Add order').click();
+  await button(page, 'Add customer').click();
   await fill(dialog(page), { Name: 'Blumen Berlin', Currency: 'eur' });
   await button(dialog(page), 'Save').click();
   await typeLine(page, 0, '50 cm', { Stems: '1,001', 'Price (EUR)': '0.125' });

@@ -114,7 +114,7 @@ export const REPORT_PRESENTATIONS = {
       block: words('Block', 140),
       product: words('Product'),
       applied_on: day('Applied on'),
-      barred_until: day('No harvest until'),
+      barred_until: day('No harvest through'),
       stems: number('Stems', { width: 80 }),
       qty: number('Season use', { width: 80 }),
       limit: number('Season limit', { width: 80 }),

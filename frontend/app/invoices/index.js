@@ -65,7 +65,7 @@ export default function InvoicesRoute() {
     row,
     icon: 'receipt',
     empty: t('There are no such invoices. A new one is made from a shipped order.'),
-    addTitle: t('New invoice'),
+    addTitle: t('Add invoice'),
     onAdd: () => turnTo('to_invoice'),
     onOpen: ({ id }) => router.navigate(`/invoices/${id}`),
   };

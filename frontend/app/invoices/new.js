@@ -38,7 +38,7 @@ function NewInvoice({ order }) {
     [t('Counts as revenue'), rate && formatMoney(lineAmount(total, rate, company.currency), company.currency)],
   ];
   return (
-    <FormScreen form={form} ui={ui} title={t('New invoice')} submitTitle={t('Create invoice')}>
+    <FormScreen form={form} ui={ui} title={t('Add invoice')} submitTitle={t('Create invoice')}>
       <Card>
         <Details rows={details} />
       </Card>
@@ -54,7 +54,7 @@ export default function NewInvoiceRoute() {
   if (!order_id) return <Redirect href="/invoices?show=to_invoice" />;
   if (record) return <NewInvoice order={record} />;
   return (
-    <Screen title={t('New invoice')}>
+    <Screen title={t('Add invoice')}>
       <NoRecord loading={loading} />
     </Screen>
   );

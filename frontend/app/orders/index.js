@@ -38,7 +38,7 @@ export default function OrdersRoute() {
       show === 'open'
         ? t('No orders are waiting to ship. Add one when a customer asks.')
         : t('There are no such orders.'),
-    addTitle: t('New order'),
+    addTitle: t('Add order'),
     onAdd: can('orders', 'create') ? () => router.navigate('/orders/new') : undefined,
     onOpen: ({ id }) => router.navigate(`/orders/${id}`),
   };

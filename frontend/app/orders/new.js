@@ -10,7 +10,7 @@ import { useRecordForm } from '../../hooks/useRecordForm';
 function NewCustomer({ onSaved, onClose }) {
   const { t } = useTranslation();
   const form = useRecordForm('customers', { onSaved });
-  return <FormDialog form={form} title={t('New customer')} width={680} onClose={onClose} />;
+  return <FormDialog form={form} title={t('Add customer')} width={680} onClose={onClose} />;
 }
 
 function NewOrder({ source, title }) {
@@ -34,7 +34,7 @@ export default function NewOrderRoute() {
   const { t } = useTranslation();
   const { copy } = useLocalSearchParams();
   const { record, loading } = useRecordState('orders', copy);
-  const title = copy ? t('Copy to a new date') : t('New order');
+  const title = copy ? t('Copy to a new date') : t('Add order');
   if (!copy || record) return <NewOrder source={record} title={title} />;
   return (
     <Screen title={title}>

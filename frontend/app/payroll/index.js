@@ -24,7 +24,7 @@ function Runs({ onAddEmployee }) {
       })}
       onOpen={({ id }) => router.navigate(`/payroll/runs/${id}`)}
       onAdd={staffed ? () => router.navigate('/payroll/runs/new') : onAddEmployee}
-      addTitle={staffed ? t('New pay run') : t('Add employee')}
+      addTitle={staffed ? t('Add pay run') : t('Add employee')}
       icon="cash-outline"
       empty={staffed ? t('No pay runs yet.') : t('Add your employees, then make a pay run.')}
     />

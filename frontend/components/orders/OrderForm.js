@@ -85,7 +85,7 @@ export function OrderForm({ draft, title, onAddCustomer, children }) {
           <Button
             kind={hasCustomers ? 'quiet' : 'main'}
             icon="person-add-outline"
-            title={t('New customer')}
+            title={t('Add customer')}
             onPress={onAddCustomer}
           />
         </Row>

@@ -29,5 +29,5 @@ export default function PayRunFormScreen() {
     'lines.days': { label: t('Days worked') },
     'lines.deductions': { suffix: useSession().company.currency },
   };
-  return <FormScreen form={form} title={form.isNew ? t('New pay run') : t('Edit pay run')} ui={ui} removable={false} />;
+  return <FormScreen form={form} title={form.isNew ? t('Add pay run') : t('Edit pay run')} ui={ui} removable={false} />;
 }
