@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { MD3LightTheme } from 'react-native-paper';
+// Not by its other name, MD3LightTheme, which Paper's Babel plugin answers with the whole library.
+import { DefaultTheme } from 'react-native-paper';
 import { colors } from '../utils/colors';
 
 export { colors };
@@ -43,12 +44,12 @@ export const surface = { ...card, overflow: 'hidden' };
 export const listSurface = { ...card, flex: 1 };
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: radius / 4,
   // Menus and dialogs appear at once: a grader's next tap should never land on something still moving.
   animation: { scale: 0 },
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onStrong,
     background: colors.page,

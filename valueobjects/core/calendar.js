@@ -7,10 +7,12 @@ import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 const toDay = (date) => formatISO(date, { representation: 'date' });
+// date-fns-tz has the same function, but it brings all of date-fns into the app's bundle.
+const formatInTimeZone = (instant, timeZone, pattern) => format(toZonedTime(instant, timeZone), pattern);
 
 export const plusDays = (day, days) => toDay(addDays(parseISO(day), days));
 export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));

@@ -1,16 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { Icon } from '../Icon';
 import { colors, paperTheme } from '../theme';
 import { Feedback } from './Feedback';
+import { GestureRoot } from './GestureRoot';
 
 const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
 
 export function Providers({ children }) {
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <StatusBar style="light" />
         {/* PaperProvider overwrites the theme's animation scale, so the theme is given again. */}
@@ -19,7 +19,7 @@ export function Providers({ children }) {
           <Feedback />
         </ThemeProvider>
       </PaperProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 
