@@ -28,11 +28,12 @@ function namesIn(lists) {
     return record ? (describe[resource]?.(record) ?? record.name ?? record.label) : UNKNOWN;
   }
 
+  const sorted = {};
   function optionsOf(resource, chosen = [], filter = () => true) {
-    return [...(lists[resource]?.values() ?? [])]
-      .filter((record) => chosen.includes(record.id) || (isOffered(record) && filter(record)))
+    sorted[resource] ??= [...(lists[resource]?.values() ?? [])]
       .map((record) => ({ value: record.id, label: nameOf(resource, record.id), record }))
       .sort(resource === 'grades' ? byLength : byLabel);
+    return sorted[resource].filter(({ record }) => (isOffered(record) && filter(record)) || chosen.includes(record.id));
   }
   return { find, nameOf, optionsOf };
 }
