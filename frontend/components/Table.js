@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { cellText } from '../utils/columns';
-import { IconButton } from './Button';
 import { Empty } from './Empty';
+import { Pager, usePage } from './Pager';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors, space, TARGET } from './theme';
@@ -25,17 +24,6 @@ function Cell({ column, variant, tone, children }) {
   );
 }
 
-function Pager({ first, last, count, onTurn }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.pager}>
-      <Text tone="muted">{t('{{first}}–{{last}} of {{all}}', { first: first + 1, last, all: count })}</Text>
-      <IconButton icon="chevron-back" label={t('Previous page')} disabled={first === 0} onPress={() => onTurn(-1)} />
-      <IconButton icon="chevron-forward" label={t('Next page')} disabled={last === count} onPress={() => onTurn(1)} />
-    </View>
-  );
-}
-
 /**
  * A zebra table that is paged when long and scrolls sideways when narrow. Columns are those of `utils/columns`, and
  * may add `width` (the least, in dp), `tone(row)` and `render(row)` for a cell that is more than text.
@@ -43,12 +31,10 @@ function Pager({ first, last, count, onTurn }) {
  */
 export function Table({ columns, rows, totals, onRowPress, empty, pageSize = 50, testID }) {
   const { t } = useTranslation();
-  const [wanted, setPage] = useState(0);
+  const page = usePage(rows.length, pageSize);
   if (rows.length === 0) return <Empty hint={empty ?? t('Nothing to show yet.')} />;
 
-  const page = Math.min(wanted, Math.ceil(rows.length / pageSize) - 1);
-  const first = page * pageSize;
-  const shown = rows.slice(first, first + pageSize);
+  const shown = rows.slice(page.first, page.end);
   const Line = onRowPress ? Tap : View;
   return (
     <View testID={testID}>
@@ -63,7 +49,7 @@ export function Table({ columns, rows, totals, onRowPress, empty, pageSize = 50,
           </View>
           {shown.map((row, index) => (
             <Line
-              key={row.id ?? first + index}
+              key={row.id ?? page.first + index}
               testID="row"
               onPress={onRowPress && (() => onRowPress(row))}
               style={[styles.row, index % 2 === 1 && styles.zebra]}
@@ -86,9 +72,7 @@ export function Table({ columns, rows, totals, onRowPress, empty, pageSize = 50,
           )}
         </View>
       </ScrollView>
-      {rows.length > pageSize && (
-        <Pager first={first} last={first + shown.length} count={rows.length} onTurn={(by) => setPage(page + by)} />
-      )}
+      <Pager page={page} />
     </View>
   );
 }
@@ -102,12 +86,4 @@ const styles = StyleSheet.create({
   cell: { alignItems: 'flex-start', paddingHorizontal: space.sm, paddingVertical: space.xs },
   end: { alignItems: 'flex-end', paddingLeft: 0, paddingRight: space.lg },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
-  pager: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { fromTyped, isGroup, isNumber, listErrors, toTyped } from '../../utils/f
 import { labelFor } from '../../utils/words';
 import { Button, IconButton } from '../Button';
 import { Field } from '../Input';
+import { Pager, usePage } from '../Pager';
 import { Text } from '../Text';
 import { colors, radius, space } from '../theme';
 import { Control } from './Control';
@@ -65,18 +67,40 @@ function LineSlot({ form, field, path, index, render }) {
   return render(fromTyped(field.fields, typed), index);
 }
 
+const LINES_A_PAGE = 10;
+
+/** A save that fails turns to the first line at fault, which may be on any page. */
+function useLinePage(path, count, errors, submitCount) {
+  const page = usePage(count, LINES_A_PAGE);
+  const [submitted, setSubmitted] = useState(submitCount);
+  if (submitted !== submitCount) {
+    setSubmitted(submitCount);
+    const [faulty] = errors.find(([at]) => at.startsWith(`${path}.`)) ?? [];
+    if (faulty) page.show(parseInt(faulty.slice(path.length + 1), 10));
+  }
+  return page;
+}
+
 function Lines({ form, field, ui, path, look }) {
   const { t } = useTranslation();
   const { fields: lines, append, remove } = useFieldArray({ control: form.control, name: path, keyName: 'key' });
-  const { errors } = useFormState({ control: form.control, name: path });
-  const message = listErrors(errors).find(([at]) => at === path)?.[1];
+  const state = useFormState({ control: form.control, name: path });
+  const errors = listErrors(state.errors);
+  const message = errors.find(([at]) => at === path)?.[1];
+  const page = useLinePage(path, lines.length, errors, state.submitCount);
+  const shown = lines.map(({ key }, index) => ({ key, index })).slice(page.first, page.end);
   const open = !form.readOnly && !look.locked;
+
+  function add() {
+    append(toTyped(field.fields, {}, form.suggest), { shouldFocus: false });
+    page.show(lines.length);
+  }
   return (
     <Field error={message && t(message)} hint={look.hint} style={styles.lines}>
       <Text variant="heading" tone="main">
         {look.label ?? t(labelFor(path))}
       </Text>
-      {lines.map(({ key }, index) => (
+      {shown.map(({ key, index }) => (
         <View key={key} testID={`line:${index}`} style={styles.line}>
           <View style={styles.lineBody}>
             {look.heading && <LineSlot {...{ form, field, path, index }} render={look.heading} />}
@@ -96,14 +120,8 @@ function Lines({ form, field, ui, path, look }) {
           )}
         </View>
       ))}
-      {open && (
-        <Button
-          kind="secondary"
-          icon="add"
-          title={look.addTitle ?? t('Add line')}
-          onPress={() => append(toTyped(field.fields, {}, form.suggest), { shouldFocus: false })}
-        />
-      )}
+      <Pager page={page} />
+      {open && <Button kind="secondary" icon="add" title={look.addTitle ?? t('Add line')} onPress={add} />}
     </Field>
   );
 }
