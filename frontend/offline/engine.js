@@ -43,13 +43,15 @@ export class Engine {
   #turns = new Mutex();
   #foreground = false;
   #lastIdAt = 0;
+  /** Set before `user` is, so that what another tab saves while this one is opening is not missed. */
+  #store = null;
 
   /** @param {(server: { serverUrl: string, token?: string }) => object} connect makes the API module */
   constructor(device, connect) {
     this.#device = device;
     this.#connect = connect;
     this.serverUrl = device.defaultServerUrl;
-    device.tabs.listen((topic) => (topic === 'store' ? this.user?.store.load() : this.start()));
+    device.tabs.listen((topic) => (topic === 'store' ? this.#store?.load() : this.start()));
   }
 
   subscribe = (listener) => {
@@ -147,6 +149,7 @@ export class Engine {
         },
       },
     );
+    this.#store = store;
     await Promise.all([clock.load().catch(() => {}), store.load()]);
     this.user = { store, sync, clock, api, reports: new Reports({ store, api, clock }) };
     sync.poll(this.#foreground);
@@ -157,6 +160,7 @@ export class Engine {
     if (!user) return;
     user.sync.stop();
     this.user = null;
+    this.#store = null;
     this.#announce();
     await user.store.close();
   }

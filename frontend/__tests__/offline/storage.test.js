@@ -149,3 +149,23 @@ test('Given a clock that is set back a little between entries, then their ids st
   }
   expect(stemsOn([...tablet.rows('harvests')].sort((a, b) => (a.id < b.id ? -1 : 1)))).toEqual(upTo(20));
 });
+
+test('Given a tab that is still opening, when another saves an entry, then it shows that entry too', async () => {
+  const mount = tablet.disk.mount.bind(tablet.disk);
+  const other = new Tablet({ connect: () => server, disk: tablet.disk });
+  tablet.siblings = [other];
+  let saving;
+  tablet.disk.mount = (isAlive) => {
+    const { storage, ...rest } = mount(isAlive);
+    async function read(keys) {
+      // The head of the cache is read just after the queue.
+      if (keys[0]?.endsWith('/head')) await (saving ??= tablet.create('harvests', harvest(1)));
+      return storage.read(keys);
+    }
+    return { ...rest, storage: { ...storage, read } };
+  };
+
+  await other.restart();
+  await other.user.store.change(() => {});
+  expect(stemsOn(other.rows('harvests'))).toEqual([1]);
+});
