@@ -9,6 +9,10 @@ export class GradedStockController {
     return toCommand(request, GradedStockService.saveAndPost);
   }
 
+  static adjust(request) {
+    return toCommand(request, GradedStockService.adjust);
+  }
+
   static deleteWithBalances(request) {
     return toCommand(request, GradedStockService.deleteWithBalances);
   }

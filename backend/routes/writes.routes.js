@@ -40,7 +40,7 @@ export const WRITES = [
   }),
   writesOf('grade-counts', GradingController.saveRow),
   writesOf('reject-counts', GradingController.saveRow),
-  writesOf('graded-adjustments', GradedStockController.saveAndPost),
+  writesOf('graded-adjustments', GradedStockController.adjust),
   writesOf('customers'),
   writesOf('orders', GradedStockController.saveAndPost),
   writesOf('invoices', InvoicesController.issue, { void: InvoicesController.void }),

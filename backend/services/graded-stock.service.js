@@ -2,8 +2,10 @@ import { col, fn, Op } from 'sequelize';
 import {
   emptyStock,
   gradedChanges,
+  gradedStockId,
   isIntake,
   movedStock,
+  requireCountedBalance,
   requireGradedStock,
   splitByAge,
   sumStems,
@@ -20,11 +22,17 @@ const SOURCES = [
 ];
 
 export class GradedStockService {
-  /** Any write to an order or an adjustment: its record, and what that does to stock. */
+  /** A write to an order or an adjustment: its record, and what that does to stock. */
   static async saveAndPost(write) {
     const record = await RecordsService.save(write);
     await GradedStockService.post(write, record);
     return record;
+  }
+
+  static async adjust(write) {
+    const { counted, ...input } = write.input;
+    requireCountedBalance(write.input, await write.work.get('graded-stock', gradedStockId(input)));
+    return GradedStockService.saveAndPost({ ...write, input });
   }
 
   /** Deletes an unused variety or grade, and its balances, which are then empty. */

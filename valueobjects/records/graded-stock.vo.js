@@ -25,6 +25,8 @@ export const gradedAdjustments = defineResource('graded-adjustments', {
     stems: f.nonZero(f.whole(-f.MAX_STEMS, f.MAX_STEMS)),
     date: f.factDate(),
     reason: f.text(200),
+    /** What a count found, when `stems` is its difference from the balance. It is checked, and not stored. */
+    counted: f.optional(f.whole(0, f.MAX_STEMS)),
   },
   settle({ kind, stems }) {
     if (kind === 'discard' && stems > 0) throw invalid({ stems: 'A discard takes stems out, so it is negative.' });
@@ -122,6 +124,14 @@ export function requireGradedStock(changes, stockOf) {
   });
   if (shortfalls.length)
     throw new Refusal('insufficient_stock', 'There are not enough stems in stock.', { shortfalls });
+}
+
+/** A count's difference is right only for the balance that it was worked out from: two would otherwise both apply. */
+export function requireCountedBalance({ counted, stems }, stock) {
+  const on_hand = stock?.on_hand ?? 0;
+  if (counted === null || counted === undefined || on_hand + stems === counted) return;
+  const message = 'This stock changed before your count arrived. Check the count against what is there now.';
+  throw new Refusal('stale', message, { on_hand, notice: true });
 }
 
 /** Splits what is on hand by date, newest first, taking the newest stems to be the ones that are left. */
