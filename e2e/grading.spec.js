@@ -1,5 +1,5 @@
 import { plusDays } from '../valueobjects/index.js';
-import { enterLine, tab } from './support/grading.js';
+import { closeSession, enterLine, tab, variety } from './support/grading.js';
 import { button, byId, dialog, expect, fill, pick, row, signIn, synced, test, text } from './support/index.js';
 
 async function plant(admin, names = ['Rhodos', 'Athena']) {
@@ -15,13 +15,6 @@ async function plant(admin, names = ['Rhodos', 'Athena']) {
   });
   await admin.create('harvests', { planting_id: planting.id, stems: 1200 });
   return varieties;
-}
-
-const variety = (page, name) => page.getByRole('radio', { name, exact: true });
-
-async function closeSession(page) {
-  await button(page, 'Close session').click();
-  await button(dialog(page), 'Close session').click();
 }
 
 test('Check 3: 900 graded and 100 rejected close at 90% and 10%, and the entries lock', async ({ page, admin }) => {

@@ -1,6 +1,13 @@
-import { button } from './ui.js';
+import { button, dialog } from './ui.js';
 
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+
+export const variety = (page, name) => page.getByRole('radio', { name, exact: true });
+
+export async function closeSession(page) {
+  await button(page, 'Close session').click();
+  await button(dialog(page), 'Close session').click();
+}
 
 /** Types a number on the grading keypad, and taps the length or reason that saves it. */
 export async function enterLine(page, number, tile) {

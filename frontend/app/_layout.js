@@ -7,7 +7,9 @@ import { Header } from '../components/shell/Header';
 import { Providers } from '../components/shell/Providers';
 import { FirstSync } from '../components/sync/FirstSync';
 import { useOnline } from '../hooks/useEngine';
+import { useNotePlace } from '../hooks/useKeptTyping';
 import { useLanguageReady } from '../hooks/useLanguageReady';
+import { useRoleNotice } from '../hooks/useRoleNotice';
 import { useSession } from '../hooks/useSession';
 import { useSignOut } from '../hooks/useSignOut';
 import { useFirstSync, useSyncState } from '../hooks/useSyncState';
@@ -40,6 +42,8 @@ function SignedInBar() {
   const { t } = useTranslation();
   const { notices, dismissNotice, ...sync } = useSyncState();
   const signOut = useSignOut();
+  useNotePlace();
+  useRoleNotice();
   // The sync screen lists the notices itself.
   const notice = usePathname().startsWith('/sync') ? null : notices[0];
   const openSync = () => router.navigate('/sync');

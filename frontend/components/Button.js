@@ -62,7 +62,7 @@ export function Button({ title, icon, kind = 'main', large, disabled, loading, o
 export function IconButton({ icon, label, color, disabled, onPress, style }) {
   const [press] = useSinglePress(onPress);
   return (
-    <Tap label={label} disabled={disabled} onPress={press} style={[styles.icon, style]}>
+    <Tap label={label} disabled={disabled} repeats onPress={press} style={[styles.icon, style]}>
       <Icon name={icon} size={26} color={disabled ? colors.line : color} />
     </Tap>
   );

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { DOUBLE_TAP_MS } from '../utils/secondTap';
 import { TitleBar } from './Card';
 import { radius, space, useLayout } from './theme';
 
@@ -9,13 +11,16 @@ import { radius, space, useLayout } from './theme';
  */
 export function Dialog({ title, tone, onClose, actions, scroll = true, width = 560, children }) {
   const layout = useLayout();
+  // The second half of the double tap that opened it lands on the backdrop.
+  const [openedAt] = useState(Date.now);
+  const dismiss = () => Date.now() - openedAt > DOUBLE_TAP_MS && onClose?.();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="height" pointerEvents="box-none" style={styles.fill}>
         <View pointerEvents="box-none" style={styles.fill}>
           <PaperDialog
             visible
-            onDismiss={onClose}
+            onDismiss={dismiss}
             style={[styles.dialog, { width: Math.min(width, layout.width - space.xl) }]}
           >
             <View role="dialog" aria-label={title} style={styles.frame}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { search } from '../utils/search';
@@ -8,22 +8,30 @@ import { SearchBox } from './Input';
 import { ListRow } from './ListRow';
 import { listSurface, space } from './theme';
 
+const SCREENFUL = 15;
+
 /**
  * A searchable list that fills a `Screen scroll={false}`. `row(record)` gives the props of its `ListRow`, whose title,
- * subtitle and `keywords` are searched. `more`, `loadMore` and `loading` are those of `useHistory`.
+ * subtitle and `keywords` are searched. `more`, `loadMore`, `loading` and `offline` are those of `useHistory`;
+ * a search goes on through the older pages until it has a screenful.
  */
-export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filters, more, loadMore, loading }) {
+export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filters, ...history }) {
+  const { more, loadMore, loading, offline } = history;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const found = search(records, query, (record) => {
     const { title, subtitle, keywords } = row(record);
     return [title, subtitle, keywords].join(' ');
   });
-  const nothing = query ? (
-    <Empty icon="search" hint={t('Nothing matches. Try fewer letters.')} />
-  ) : (
-    <Empty icon={icon} hint={empty} />
-  );
+  const searchesOn = Boolean(query) && more && !offline && found.length < SCREENFUL;
+  useEffect(() => {
+    if (searchesOn && !loading) loadMore({ large: true });
+  }, [searchesOn, loading, loadMore]);
+
+  const unmatched = offline
+    ? t('Nothing on this tablet matches. Older ones need a connection.')
+    : t('Nothing matches. Try fewer letters.');
+  const nothing = query ? <Empty icon="search" hint={unmatched} /> : <Empty icon={icon} hint={empty} />;
   return (
     <View style={styles.list}>
       <SearchBox value={query} onChange={setQuery} />
@@ -32,7 +40,7 @@ export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filte
         style={listSurface}
         contentContainerStyle={styles.grow}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={15}
+        initialNumToRender={SCREENFUL}
         data={found}
         keyExtractor={(record) => record.id}
         renderItem={({ item }) => (
@@ -43,9 +51,9 @@ export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filte
             {...row(item)}
           />
         )}
-        ListEmptyComponent={loading ? <Loading /> : nothing}
+        ListEmptyComponent={loading || searchesOn ? <Loading /> : nothing}
         ListFooterComponent={
-          more ? <Button kind="quiet" title={t('Show older')} loading={loading} onPress={loadMore} /> : null
+          more && !offline ? <Button kind="quiet" title={t('Show older')} loading={loading} onPress={loadMore} /> : null
         }
       />
       {onAdd && <Button icon="add" title={addTitle ?? t('Add')} onPress={onAdd} />}

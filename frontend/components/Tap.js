@@ -1,13 +1,28 @@
+import { useId } from 'react';
 import { Pressable } from 'react-native';
+import { isSecondTap } from '../utils/secondTap';
 import { TARGET } from './theme';
 
-/** Anything that is tapped: large enough for a glove, and dimmed while it is pressed. */
-export function Tap({ label, role = 'button', style, ...props }) {
+let lastPressed;
+
+/**
+ * Anything that is tapped: large enough for a glove, and dimmed while it is pressed. A double tap counts once, also
+ * when its first half has put another control under the finger. A key that `repeats` takes both.
+ */
+export function Tap({ label, role = 'button', style, repeats, onPress, ...props }) {
+  const id = useId();
+
+  function press(event) {
+    if (isSecondTap(event?.nativeEvent ?? {}) && !(repeats && lastPressed === id)) return;
+    lastPressed = id;
+    onPress?.(event);
+  }
   return (
     <Pressable
       role={role}
       aria-label={label}
       style={({ pressed }) => [{ minHeight: TARGET, minWidth: TARGET }, style, pressed && { opacity: 0.6 }]}
+      onPress={press}
       {...props}
     />
   );

@@ -50,6 +50,7 @@ export function useRowActions({ id, farm_id, date, batch, unopened }) {
 export function useSessionActions(session, isToday) {
   const { t } = useTranslation();
   const writes = useWrites();
+  const { entries } = useAttention();
   const show = (id) => isToday || router.replace(`/grading/${id}`);
 
   async function close() {
@@ -62,7 +63,12 @@ export function useSessionActions(session, isToday) {
       '{{graded}} graded and {{rejected}} rejected: grade-out {{gradeOut}}. The graded stems go into stock, and only an admin can reopen the session.',
       figures,
     );
-    if (await confirm({ title: t('Close this session?'), message, action: t('Close session') })) {
+    const refused = entries.filter(({ input, base }) => (input.session_id ?? base?.session_id) === session.id).length;
+    const caveat = t('{{count}} refused entries are not in these figures. To count them, fix them under Sync first.', {
+      count: refused,
+    });
+    const question = { title: t('Close this session?'), action: t('Close session'), danger: refused > 0 };
+    if (await confirm({ ...question, message: refused ? `${message}\n\n${caveat}` : message })) {
       toastSaved(await writes.act(SESSIONS, session.id, 'close'), t('Session closed. Its stems are in stock.'));
     }
   }
@@ -91,7 +97,7 @@ export function useRefusedRows() {
   const late = refused.filter(({ movable }) => movable);
   async function moveLate() {
     await moveToOpenBatch(late.map(({ id }) => id));
-    toast(t('Moved to the open batch.'));
+    toast(t('Moved to the next batch. Close it to put them in stock.'), 'amber');
   }
   return { late: late.length, others: refused.length - late.length, moveLate };
 }

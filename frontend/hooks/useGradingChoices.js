@@ -14,7 +14,8 @@ function useVarieties(names, date) {
       if (harvest.date <= date) lastCut.set(id, latestOf(lastCut.get(id), harvest.date));
     }
     const rank = ({ value }) => (lastCut.get(value) === date ? 0 : lastCut.has(value) ? 1 : 2);
-    const options = names.optionsOf('varieties').sort((a, b) => rank(a) - rank(b));
+    // An archived variety is still graded for as long as it is cut.
+    const options = names.optionsOf('varieties', [...lastCut.keys()]).sort((a, b) => rank(a) - rank(b));
     return options.map((option) => ({ ...option, cutToday: rank(option) === 0 }));
   }, [harvests, names, date]);
 }
@@ -38,6 +39,7 @@ export function useGradingChoices({ date }) {
   const varieties = useVarieties(names, date);
   const [varietyId, chooseVariety] = useRemembered('grading-variety');
   const [bunchSize, setBunchSize] = useRemembered('bunch-size', DEFAULT_BUNCH_SIZE);
+  const [loose, setLoose] = useRemembered('loose-stems', false);
   const sole = varieties.length === 1 ? varieties[0] : undefined;
   return {
     varieties,
@@ -48,5 +50,7 @@ export function useGradingChoices({ date }) {
     reasons: useReasons(names),
     bunchSize,
     setBunchSize,
+    loose,
+    setLoose,
   };
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   compareText,
   firstOpenBatch,
@@ -41,6 +41,11 @@ export function useGradingSession(id) {
   const farms = useNames().optionsOf('farms');
   const [chosenFarm, chooseFarm] = useRemembered('grading-farm');
   const farmId = (farms.find(({ value }) => value === chosenFarm) ?? farms[0])?.value;
+  // A farm that is added later may sort first, and must not take over a tablet in the middle of a shift.
+  const soleFarm = farms.length === 1 ? farmId : null;
+  useEffect(() => {
+    if (soleFarm && soleFarm !== chosenFarm) chooseFarm(soleFarm);
+  }, [soleFarm, chosenFarm, chooseFarm]);
   const current = useMemo(() => farmId && todaysSession(sessions, farmId, today), [sessions, farmId, today]);
   const session = id ? named.record : current;
 

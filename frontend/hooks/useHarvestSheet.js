@@ -8,6 +8,7 @@ import { search } from '../utils/search';
 import { useAttention } from './useAttention';
 import { useBedIntervals } from './useBedIntervals';
 import { useDayHarvests } from './useDayHarvests';
+import { useKeptSheet } from './useKeptSheet';
 import { useToday } from './useToday';
 import { useWrites } from './useWrites';
 
@@ -32,7 +33,18 @@ export function useHarvestSheet() {
   const date = chosenDate ?? Object.values(typed)[0]?.day ?? today;
   const day = useDayHarvests(date);
   const typedIds = Object.keys(typed);
-  useLeaveGuard(typedIds.length > 0);
+  useLeaveGuard(saving ? Object.values(typed).some(({ error }) => error) : typedIds.length > 0);
+  // While it is being saved its counts are in the queue, and must not come back as well.
+  useKeptSheet(typedIds.length > 0 && !saving ? typed : null, (kept) => {
+    setTyped((all) => ({ ...kept, ...all }));
+    toast(t('The counts that you had typed are back. They are not saved yet.'), 'amber');
+  });
+
+  function chooseDate(chosen) {
+    if (!chosen) return;
+    setDate(chosen);
+    setTyped((all) => Object.fromEntries(Object.entries(all).map(([id, line]) => [id, { ...line, day: chosen }])));
+  }
 
   const open = useRef(true);
   useEffect(() => {
@@ -104,7 +116,7 @@ export function useHarvestSheet() {
 
   return {
     ...{ today, date, query, setQuery, type, check, save, saving },
-    setDate: (chosen) => chosen && setDate(chosen),
+    setDate: chooseDate,
     hasPlantings: lines.length > 0,
     lines: search(lines, query, wordsOf),
     entries: useMemo(() => search(day.entries, query, wordsOf), [day.entries, query]),

@@ -10,18 +10,19 @@ const IDLE = { ...START, more: false, loading: false };
 
 /**
  * A list that reaches beyond the working set: the cache and the pages fetched so far, newest first, with queued
- * writes laid over both. The first page is fetched at once, and `loadMore` fetches the next.
+ * writes laid over both. The first page is fetched at once, and `loadMore` fetches the next: a
+ * `large` one for a search.
  * @param {object} [filters] as the API takes them: a parent such as `planting_id`, `status`, `from`, `to`
  * @param {{ enabled?: boolean, whole?: boolean }} [options] `enabled: false` asks the server nothing; `whole` fetches
  *   every page, for a figure that adds them up
- * @returns {{ records: object[], loadMore: () => void, loading: boolean, more: boolean, offline: boolean,
+ * @returns {{ records: object[], loadMore: Function, loading: boolean, more: boolean, offline: boolean,
  *   error: Error|null }}
  */
 export function useHistory(resource, filters = {}, { enabled = true, whole = false } = {}) {
   const query = JSON.stringify(filters);
   const key = resource + query;
   const [saved, setSaved] = useState(null);
-  const { ids, next, more, loading, offline, error } = !enabled ? IDLE : saved?.key === key ? saved : START;
+  const { ids, next, more, loading, large, offline, error } = !enabled ? IDLE : saved?.key === key ? saved : START;
   const online = useOnline();
 
   // A page is wanted whenever `loading` is set, or the last one failed and the connection is back.
@@ -30,7 +31,7 @@ export function useHistory(resource, filters = {}, { enabled = true, whole = fal
     if (!wanted || !engine.user) return undefined;
     let current = true;
     const settle = (outcome) => current && setSaved({ ...START, key, ids, next, loading: false, ...outcome });
-    fetchPage(engine.user, resource, JSON.parse(query), next, whole ? LIMITS.listPage : undefined).then(
+    fetchPage(engine.user, resource, JSON.parse(query), next, whole || large ? LIMITS.listPage : undefined).then(
       (page) => {
         const more = page.next !== null;
         settle({ ids: [...ids, ...page.ids], next: page.next, more, loading: whole && more });
@@ -38,7 +39,7 @@ export function useHistory(resource, filters = {}, { enabled = true, whole = fal
       (failure) => settle(failure.offline ? { offline: true } : { error: failure, more: false }),
     );
     return () => (current = false);
-  }, [wanted, loading, key, resource, query, ids, next, whole]);
+  }, [wanted, loading, key, resource, query, ids, next, whole, large]);
 
   const cached = useRecords(resource);
   const fetched = useEngineParts((user) => ids.map((id) => user?.store.view.get(resource, id)));
@@ -49,7 +50,10 @@ export function useHistory(resource, filters = {}, { enabled = true, whole = fal
   }, [cached, fetched, resource, query]);
 
   const loadMore = useCallback(
-    () => setSaved((last) => (last?.key === key && last.more && !last.loading ? { ...last, loading: true } : last)),
+    (page) =>
+      setSaved((last) =>
+        last?.key === key && last.more && !last.loading ? { ...last, ...page, loading: true } : last,
+      ),
     [key],
   );
   return { records, loadMore, loading, more, offline, error };

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canWrite, compareText, formatDay, formatNumber, oldStems, sumOf } from '../../valueobjects/index.js';
+import { useInterruptedAt } from './useKeptTyping';
 import { useRecords } from './useRecords';
 import { useSession } from './useSession';
 import { useSyncState } from './useSyncState';
@@ -14,6 +15,7 @@ export function useHomeAlerts() {
   const { t } = useTranslation();
   const { role, company } = useSession();
   const { attention } = useSyncState();
+  const interruptedAt = useInterruptedAt();
   const today = useToday();
   const stock = useRecords('graded-stock');
   const leftOpen = useRecords('grading-sessions')
@@ -27,6 +29,10 @@ export function useHomeAlerts() {
   );
   const keepsStock = canWrite(role, 'graded-adjustments');
   return [
+    interruptedAt && {
+      text: t('A form was not saved when you were signed out. Tap and open it again: your typing is kept.'),
+      path: interruptedAt,
+    },
     attention > 0 && {
       text: t('{{count}} entries were refused and need attention.', { count: attention }),
       path: '/sync',

@@ -77,6 +77,8 @@ export function useOrderForm({ id, source }) {
     currency,
     total: sumOf(lines, ({ amount }) => amount ?? 0),
     availableOf: (varietyId) => sumOf(byVariety.get(varietyId) ?? [], ({ available }) => available),
+    /** The ids in one column of the balances that can be sold. They are offered even if they are archived. */
+    inStock: (column) => [...balances.values()].filter(({ available }) => available > 0).map((cell) => cell[column]),
     followCustomer,
     takeWhatThereIs: withinStock.length ? () => form.fill({ lines: withinStock }) : undefined,
   };

@@ -3,6 +3,7 @@ import {
   forecastForWeek,
   isYielding,
   latestOf,
+  plantedArea,
   RESOURCES,
   stemsPerSquareMetre,
   sumStems,
@@ -37,9 +38,10 @@ export function usePlantingYield(planting) {
   const stemsIn = (days) =>
     complete ? sumStems(records.filter(({ date }) => date >= days.from && date <= days.to)) : null;
   const harvested = stemsIn(range);
+  const area = plantedArea(planting, block, neighbours, today);
 
   return {
-    ...{ today, range, setRange, harvested, block, loading, complete },
+    ...{ today, range, setRange, harvested, block, area, loading, complete },
     log: records,
     forecast: isYielding(planting.stage) ? weeklyYield(planting) : 0,
     weeks: weeksIn(from, range.to).map((week) => ({
@@ -47,9 +49,6 @@ export function usePlantingYield(planting) {
       forecast: forecastForWeek(planting, week.sunday),
       harvested: stemsIn(week),
     })),
-    perSquareMetre: complete ? stemsPerSquareMetre(harvested, block) : null,
-    sharesBlock: neighbours.some(
-      ({ id, block_id, stage }) => block_id === planting.block_id && id !== planting.id && stage !== 'uprooted',
-    ),
+    perSquareMetre: complete ? stemsPerSquareMetre(harvested, area) : null,
   };
 }

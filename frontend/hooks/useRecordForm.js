@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldsOf, isSame, monthStart, RESOURCES } from '../../valueobjects/index.js';
 import { confirm, toastSaved } from '../utils/feedback';
@@ -108,6 +108,13 @@ export function useRecordForm(resource, options = {}) {
       finish(record.archived ? t('Restored.') : t('Archived.'), onSaved),
     );
 
+  /** Starts afresh for the next one, since a new farm has a hundred blocks to enter. */
+  const submitAndAdd = async () => form.isSaved() || form.submitWith(send, finish(t('Saved.'), form.clear));
+
+  // When the record was last changed as of the start of typing; `seen` itself cannot be read while rendering.
+  const [seenAt, setSeenAt] = useState(record?.updated_at);
+  if (!form.dirty && seenAt !== record?.updated_at) setSeenAt(record?.updated_at);
+
   const editing = verb === 'update' && record && !forbidden && !locked;
   return {
     ...form,
@@ -118,6 +125,8 @@ export function useRecordForm(resource, options = {}) {
     timeZone: company.time_zone,
     isNew: verb === 'create',
     missing: Boolean(id) && !record && !options.send,
+    submitAndAdd,
+    overtaken: Boolean(editing) && form.dirty && !form.saving && seenAt !== record.updated_at,
     forbidden,
     readOnly: forbidden || Boolean(locked),
     fallbackOf: ({ fallback }, typed) =>

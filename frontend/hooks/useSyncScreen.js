@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { fieldsOf, formatInstant, groupBy, RESOURCES } from '../../valueobjects/index.js';
+import { fieldsOf, formatInstant, formatNumber, gradedStockId, groupBy, RESOURCES } from '../../valueobjects/index.js';
 import { entrySummary, entryTitle, lostChanges } from '../utils/entryWords';
 import { confirm, toast } from '../utils/feedback';
 import { useAttention } from './useAttention';
@@ -15,6 +15,10 @@ const isFixable = ({ resource, action, error }) =>
   !NOT_THE_INPUT.includes(error.code) &&
   Object.keys(fieldsOf(RESOURCES[resource], action)).length > 0;
 
+/** The late rows of one session are dealt with together, and so is a shift's work after a change of role. */
+const groupOf = ({ id, movable, input, error }) =>
+  movable ? input.session_id : error.code === 'forbidden' ? error.code : id;
+
 /** Puts queued entries into words, and deals with the refused ones. */
 export function useSyncScreen() {
   const { t } = useTranslation();
@@ -22,6 +26,7 @@ export function useSyncScreen() {
   const { nameOf } = useNames();
   const orders = useLookup('orders');
   const invoices = useLookup('invoices');
+  const balances = useLookup('graded-stock');
   const { entries, ...actions } = useAttention();
 
   const parentOf = ({ order_id, invoice_id, lines }) => {
@@ -35,20 +40,29 @@ export function useSyncScreen() {
     time: timeOf(entry.at),
   });
 
-  /** Late rows of one session are dealt with together; any other entry stands alone. */
-  const groups = [...groupBy(entries, (entry) => (entry.movable ? entry.input.session_id : entry.id)).values()];
+  /** A stock count that another change overtook. Applying it again works out its difference afresh. */
+  function overtakenCount({ id, input }) {
+    const onHand = balances.get(gradedStockId(input))?.on_hand ?? 0;
+    const stems = input.counted - onHand;
+    return {
+      changes: [{ id, field: t('On hand'), yours: formatNumber(input.counted), theirs: formatNumber(onHand) }],
+      applyAgain: () => (stems ? actions.fix(id, { stems }) : actions.discard([id])),
+    };
+  }
+
+  const groups = [...groupBy(entries, groupOf).values()];
   const problems = groups.map((group) => {
     const [first] = group;
     const ids = group.map(({ id }) => id);
     const holds = Math.max(...group.map((entry) => entry.holds));
-    const late = { number: group.length };
+    const many = { number: group.length };
 
     async function discard() {
       const message = [
         t('It will not be stored, and will count in no figure.'),
         holds > 0 && t('Entries that wait behind it will be sent without it.'),
       ];
-      const title = group.length > 1 ? t('Discard these {{number}} entries?', late) : t('Discard this entry?');
+      const title = group.length > 1 ? t('Discard these {{number}} entries?', many) : t('Discard this entry?');
       if (await confirm({ title, message: message.filter(Boolean).join(' '), action: t('Discard'), danger: true })) {
         await actions.discard(ids);
       }
@@ -56,12 +70,16 @@ export function useSyncScreen() {
 
     async function move() {
       await actions.moveToOpenBatch(ids);
-      toast(t('Moved to the next batch.'));
+      toast(t('Moved to the next batch. Close it to put them in stock.'), 'amber');
     }
 
     return {
       entry: first,
-      title: first.movable ? t('Late grading entries: {{number}}', late) : entryTitle(first),
+      title: first.movable
+        ? t('Late grading entries: {{number}}', many)
+        : group.length > 1
+          ? t('Refused entries: {{number}}', many)
+          : entryTitle(first),
       lines: group.map((entry) => describe(entry).summary),
       note: [
         t('Entered {{time}}', { time: timeOf(first.at) }),
@@ -75,6 +93,7 @@ export function useSyncScreen() {
       move: first.movable ? move : null,
       applyAgain: first.error.code === 'stale' ? () => actions.applyAgain(first.id) : null,
       retry: () => actions.retry(ids),
+      ...(first.error.code === 'stale' && Number.isInteger(first.input.counted) && overtakenCount(first)),
     };
   });
 

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { formatNumber } from '../../valueobjects/index.js';
 import { fromTyped, readForm, toTyped } from '../utils/formValues';
+import { useKeptTyping } from './useKeptTyping';
 
 function resolver(typed, fields, options) {
   const { input, errors } = readForm(fields, typed);
@@ -37,6 +38,13 @@ export function useTypedForm({ fields, initial, suggest, send, onSaved, ...rest 
     shownStart.current = start;
     form.reset(JSON.parse(start));
   }, [form, isDirty, start]);
+
+  useKeptTyping({
+    name: start,
+    // What is being sent is in the queue already.
+    unsaved: () => (isDirty && !sending.current && !saved.current ? form.getValues() : null),
+    restore: (typed) => form.reset(typed, { keepDefaultValues: true }),
+  });
 
   /** Runs a write, and shows its refusal in the form. `then` runs only if it was taken. */
   async function attempt(write, then) {

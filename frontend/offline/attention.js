@@ -31,7 +31,7 @@ async function resolve({ store, sync }, work) {
 /** Keeps a write that a form had refused for stock as a refused entry, for a fact that has happened all the same. */
 export const setAside = ({ store, clock }, write, refusal) =>
   store.change(() => {
-    const entry = draftEntry(store, store.view.draft(), write, clock.instant(), { checkStock: false });
+    const entry = draftEntry(store, store.view.draft(), { ...write, checkStock: false }, clock.instant());
     const seq = Math.floor(store.queue.entries.at(-1)?.seq ?? 0) + 1;
     const error = { ...refusal.toJSON(), status: refusal.status };
     return store.save([{ ...entry, seq, state: 'refused', error, holds: [] }]);

@@ -8,6 +8,7 @@ import { MAX_REQUEST_CHARS } from './pace.js';
  * @property {string} action `create`, `update`, `delete`, or an action of the resource
  * @property {string} [id] the record; a new one gets an id unless it is given here or in `input`
  * @property {object} [input]
+ * @property {boolean} [checkStock] false leaves the stock to the server, which may know better
  * @property {string} [seenAt] the `updated_at` of the record when the form was opened; its present one unless given
  */
 
@@ -30,8 +31,8 @@ function derivedId(resource, input, context) {
  * @param {string} at when the user made it
  * @returns {Omit<import('./queue.js').Entry, 'seq'>}
  */
-export function draftEntry(store, draft, write, at, { checkStock = true } = {}) {
-  const { resource, action } = write;
+export function draftEntry(store, draft, write, at) {
+  const { resource, action, checkStock = true } = write;
   const { context } = store;
   if (!canWrite(context.user.role, resource, action === 'photo' ? 'update' : action)) throw forbidden();
   const input = cleanInput(write);

@@ -63,7 +63,9 @@ export function recordSummary(record, nameOf) {
     record.name ?? record.label ?? record.email ?? record.number ?? record.pest ?? record.category,
     ...Object.entries(NAMED_BY).map(([field, resource]) => record[field] && nameOf(resource, record[field])),
     record.block_ids?.map((id) => nameOf('blocks', id)).join(', '),
-    stems && i18n.t('Stems: {{stems}}', { stems: formatNumber(stems) }),
+    Number.isInteger(record.counted)
+      ? i18n.t('Counted: {{stems}}', { stems: formatNumber(record.counted) })
+      : stems && i18n.t('Stems: {{stems}}', { stems: formatNumber(stems) }),
     amount && formatNumber(amount),
     record.batch && i18n.t('Batch {{batch}}', { batch: record.batch }),
     day && formatDay(day),

@@ -25,11 +25,12 @@ export const confirmDiscard = () =>
 /**
  * Asks before a screen with unsaved typing is left.
  * @param {() => boolean} [isSaved] for a screen that leaves straight after saving, before it has rendered as clean
+ * @param {boolean} [saving] it is in the queue and can no longer be discarded, so the screen waits for its answer
  */
-export function useLeaveGuard(dirty, isSaved) {
+export function useLeaveGuard(dirty, isSaved, saving) {
   const navigation = useNavigation();
   usePreventRemove(dirty, async ({ data }) => {
-    if (isSaved?.() || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isSaved?.() || (!saving && (await confirmDiscard()))) navigation.dispatch(data.action);
   });
   const focused = useIsFocused();
   useEffect(

@@ -9,6 +9,7 @@ import {
   isCurrency,
   lineAmount,
   oldStems,
+  plantedArea,
   pricedLines,
   quantityUsed,
   stemsPerSquareMetre,
@@ -138,6 +139,19 @@ describe('The field', () => {
   });
 
   test('Given blocks with and without an area, then stems per m² is a figure or nothing', () => {
-    expect([300, 0, null].map((area_m2) => stemsPerSquareMetre(1000, { area_m2 }))).toEqual([3.3, null, null]);
+    expect([300, 0, null].map((area_m2) => stemsPerSquareMetre(1000, area_m2))).toEqual([3.3, null, null]);
+  });
+
+  test('Given a shared block, then its area is split by plants among those that stand in it', () => {
+    const planting = { id: 'a', block_id: 'A', plants: 1000, stage: 'harvesting', planted_on: '2026-01-01' };
+    const others = [
+      planting,
+      { ...planting, id: 'beside', plants: 3000 },
+      { ...planting, id: 'gone', stage: 'uprooted' },
+      { ...planting, id: 'planned', stage: 'planted', planted_on: '2027-06-01' },
+      { ...planting, id: 'elsewhere', block_id: 'B' },
+    ];
+    expect(plantedArea(planting, { area_m2: 500 }, others, '2027-01-06')).toBe(125);
+    expect(plantedArea(planting, { area_m2: 500 }, [planting], '2027-01-06')).toBe(500);
   });
 });

@@ -15,7 +15,17 @@ export const weeklyYield = (planting) => product(planting.plants, planting.stems
 export const forecastForWeek = (planting, sunday) =>
   isYielding(stageOn(planting, sunday)) ? weeklyYield(planting) : 0;
 
-export const stemsPerSquareMetre = (stems, block) => (block?.area_m2 ? product(stems, 1, 1, block.area_m2) : null);
+export const stemsPerSquareMetre = (stems, area) => (area ? product(stems, 1, 1, area) : null);
+
+/** A planting's m². Those that stand in a block together, among `others`, share its area by their plants. */
+export function plantedArea(planting, block, others, today) {
+  const lastDay = planting.stage === 'uprooted' ? planting.stage_changed_on : today;
+  const standsBeside = ({ id, block_id, stage, planted_on }) =>
+    id !== planting.id && block_id === planting.block_id && stage !== 'uprooted' && planted_on <= lastDay;
+  const beside = others.filter(standsBeside).reduce((sum, { plants }) => sum + plants, 0);
+  if (!block?.area_m2 || !beside) return block?.area_m2 ?? null;
+  return product(block.area_m2, planting.plants, 1, planting.plants + beside);
+}
 
 const withStages = (stages) => ({ stages, stage: stages.at(-1).stage, stage_changed_on: stages.at(-1).date });
 

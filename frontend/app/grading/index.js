@@ -59,7 +59,8 @@ function OpenSession({ session, day, actions }) {
   const choices = useGradingChoices(session);
   const rowActions = useRowActions(session);
   const mayGrade = can('grade-counts');
-  const [tab, setTab] = useState(mayGrade ? 'grade' : 'grid');
+  const [chosenTab, setTab] = useState('grade');
+  const tab = mayGrade || chosenTab === 'entries' ? chosenTab : 'grid';
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
 

@@ -20,6 +20,7 @@ import { OrderStatus } from '../../components/orders/OrderTags';
 import { AdjustmentDialog } from '../../components/stock/AdjustmentDialog';
 import { Movements } from '../../components/stock/Movements';
 import { StockFigures, UnclosedStrip } from '../../components/stock/StockFigures';
+import { useOnline } from '../../hooks/useEngine';
 import { useNames } from '../../hooks/useNames';
 import { useCan } from '../../hooks/useRecordList';
 import { useSession } from '../../hooks/useSession';
@@ -83,6 +84,7 @@ function StockCell({ cell }) {
   const movements = useStockMovements(cell);
   const unclosed = useUnclosedStems(cell.id);
   const mayAdjust = useCan()('graded-adjustments');
+  const online = useOnline();
   const [kind, setKind] = useState(null);
   const actions = mayAdjust && (
     <Grid>
@@ -90,7 +92,7 @@ function StockCell({ cell }) {
         kind="danger"
         icon="trash-outline"
         title={t('Discard')}
-        disabled={cell.on_hand <= 0}
+        disabled={online && cell.on_hand <= 0}
         onPress={() => setKind('discard')}
       />
       <Button icon="create-outline" title={t('Correct stock')} onPress={() => setKind('correction')} />

@@ -7,15 +7,15 @@ import { useAttention } from '../../hooks/useAttention';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { entryTitle } from '../../utils/entryWords';
 
-/** What an entry belongs to cannot be chosen afresh: those have no list to pick from, and stay as they were. */
-const PARENTS = ['session_id', 'order_id', 'invoice_id'];
+/** What an entry belongs to has no list to pick from, and a count has a button of its own. They stay as they were. */
+const UNTOUCHED = ['session_id', 'order_id', 'invoice_id', 'counted'];
 
 function FixForm({ entry, fix }) {
   const { resource, action, record_id, input, base, error } = entry;
   const isAction = action !== 'create' && action !== 'update';
   const fields = fieldsOf(RESOURCES[resource], action);
   const only = Object.keys(fields).filter(
-    (name) => !PARENTS.includes(name) && (action === 'update' ? name in input : name !== 'archived'),
+    (name) => !UNTOUCHED.includes(name) && (action === 'update' ? name in input : name !== 'archived'),
   );
   const form = useRecordForm(resource, {
     id: action === 'create' ? undefined : record_id,

@@ -65,11 +65,11 @@ function RemovalButtons({ form: { record, toggleArchived, remove } }) {
 /**
  * A form as a page, with Save and any refusal always in sight. `above` and `children` stand before and after the
  * fields; `summary` stays in sight above Save; `remedy` goes inside a refusal; `removable={false}` leaves out Archive
- * and Delete.
+ * and Delete; `many` is for records that are added one after another.
  */
-export function FormScreen({ form, title, ui, submitTitle, above, summary, remedy, removable = true, children }) {
+export function FormScreen({ form, title, ui, submitTitle, above, summary, remedy, many, removable = true, children }) {
   const { t } = useTranslation();
-  useLeaveGuard(form.dirty, form.isSaved);
+  useLeaveGuard(form.dirty, form.isSaved, form.saving);
   if (form.missing) {
     return (
       <Screen title={title}>
@@ -82,8 +82,21 @@ export function FormScreen({ form, title, ui, submitTitle, above, summary, remed
       <FormProblem form={form} ui={ui}>
         {remedy}
       </FormProblem>
+      {form.overtaken && (
+        <AlertStrip
+          tone="amber"
+          text={t(
+            'Someone else has just changed this. Go back to see their version, or save to put your changes over it.',
+          )}
+        />
+      )}
       {summary}
-      <SubmitButton form={form} icon="checkmark" title={submitTitle} />
+      <Grid min={220}>
+        {many && form.isNew && (
+          <Button kind="secondary" icon="add" title={t('Save and add another')} onPress={form.submitAndAdd} />
+        )}
+        <SubmitButton form={form} icon="checkmark" title={submitTitle} />
+      </Grid>
     </>
   );
   return (
@@ -113,10 +126,10 @@ export function FormDialog({
   children,
 }) {
   const { t } = useTranslation();
-  useLeaveGuard(form.dirty, form.isSaved);
+  useLeaveGuard(form.dirty, form.isSaved, form.saving);
 
   async function close() {
-    if (!form.dirty || (await confirmDiscard())) onClose();
+    if (!form.dirty || (!form.saving && (await confirmDiscard()))) onClose();
   }
   const actions = (
     <Column>

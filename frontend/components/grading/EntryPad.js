@@ -66,12 +66,11 @@ function Display({ variety, number, bunchSize, problem, hint }) {
  * @param {{ rejects: boolean, stems?: object, onAdd: (row: object) => Promise<unknown> }} props `stems` are the chosen
  *   variety's, by tile
  */
-export function EntryPad({ rejects, variety, options, stems, bunchSize, onBunchSize, onAdd, style }) {
+export function EntryPad({ rejects, variety, options, stems, bunchSize, loose, setLoose, onBunchSize, onAdd, style }) {
   const { t } = useTranslation();
   const { phone } = useLayout();
   const [problem, setProblem] = useState(null);
   const { digits, onKey, take } = useDigits(setProblem);
-  const [loose, setLoose] = useState(false);
   const [offColour, setOffColour] = useState(false);
   const size = rejects || loose ? null : bunchSize;
   const varietyId = variety?.value;

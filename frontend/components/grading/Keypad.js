@@ -20,7 +20,13 @@ export function afterKey(digits, key) {
 export const Keypad = memo(function Keypad({ onKey, style }) {
   const { t } = useTranslation();
   const key = (value, label = value, face = <Text variant="figure">{value}</Text>) => (
-    <Tap key={value} label={label} onPress={() => onKey(value)} style={[styles.key, label !== value && styles.command]}>
+    <Tap
+      key={value}
+      label={label}
+      repeats
+      onPress={() => onKey(value)}
+      style={[styles.key, label !== value && styles.command]}
+    >
       {face}
     </Tap>
   );

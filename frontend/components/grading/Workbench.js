@@ -21,7 +21,7 @@ function Missing({ list, hint, add, canSetUp }) {
 export function Workbench({ rejects, choices, rows, onAdd, onBunchSize, canSetUp, ...entryProps }) {
   const { t } = useTranslation();
   const { phone, wide } = useLayout();
-  const { varieties, variety, chooseVariety, bunchSize } = choices;
+  const { varieties, variety, chooseVariety, bunchSize, loose, setLoose } = choices;
   const options = rejects ? choices.reasons : choices.grades;
 
   if (varieties.length === 0) {
@@ -45,7 +45,10 @@ export function Workbench({ rejects, choices, rows, onAdd, onBunchSize, canSetUp
     <VarietyList varieties={varieties} value={variety?.value} onChoose={chooseVariety} style={styles.varieties} />
   );
   const pad = (
-    <EntryPad {...{ rejects, variety, options, stems, bunchSize, onBunchSize, onAdd }} style={!phone && styles.fill} />
+    <EntryPad
+      {...{ rejects, variety, options, stems, bunchSize, loose, setLoose, onBunchSize, onAdd }}
+      style={!phone && styles.fill}
+    />
   );
   const entries = (style) => <LastEntries entries={rows.entries} style={style} {...entryProps} />;
 

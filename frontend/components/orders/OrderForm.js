@@ -36,18 +36,14 @@ function LineFigures({ line, currency, promised, onPrice }) {
 /** A new or edited order. `draft` is from `useOrderForm`. */
 export function OrderForm({ draft, title, onAddCustomer, children }) {
   const { t } = useTranslation();
-  const { form, lines, currency, total, availableOf, followCustomer, takeWhatThereIs } = draft;
+  const { form, lines, currency, total, availableOf, inStock, followCustomer, takeWhatThereIs } = draft;
   const promised = Boolean(form.record) && holdsStock(form.record);
   const hasCustomers = form.optionsOf('customers').length > 0;
-  const varieties = form
-    .optionsOf(
-      'varieties',
-      lines.map(({ variety_id }) => variety_id),
-    )
-    .map((option) => ({
-      ...option,
-      note: t('{{stems}} available', { stems: formatNumber(availableOf(option.value)) }),
-    }));
+  const offered = (list, column) => form.optionsOf(list, [...lines.map((line) => line[column]), ...inStock(column)]);
+  const varieties = offered('varieties', 'variety_id').map((option) => ({
+    ...option,
+    note: t('{{stems}} available', { stems: formatNumber(availableOf(option.value)) }),
+  }));
   const ui = {
     customer_id: {
       empty: t('There are no customers yet. Close this and tap New customer.'),
@@ -58,6 +54,7 @@ export function OrderForm({ draft, title, onAddCustomer, children }) {
       options: varieties,
       empty: t('There are no varieties yet. Your admin adds them under Set-up.'),
     },
+    'lines.grade_id': { options: offered('grades', 'grade_id') },
     'lines.price': { label: currency ? t('Price ({{currency}})', { currency }) : undefined },
     lines: {
       extra: (_typed, index) => (

@@ -32,5 +32,7 @@ export function PlantingForm({ form, stage, forecast, emptyLists, onAddTo }) {
   const above = emptyLists.map((list) => (
     <AlertStrip key={list} tone="amber" text={t(LACKS[list])} onPress={onAddTo && (() => onAddTo(list))} />
   ));
-  return <FormScreen form={form} title={form.isNew ? t('Add planting') : t('Edit planting')} ui={ui} above={above} />;
+  return (
+    <FormScreen form={form} title={form.isNew ? t('Add planting') : t('Edit planting')} ui={ui} above={above} many />
+  );
 }

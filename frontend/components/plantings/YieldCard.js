@@ -8,10 +8,12 @@ import { DateRange } from '../DateRange';
 import { Figure } from '../Figure';
 import { Column, Grid } from '../Layout';
 
-function areaNote({ block, sharesBlock }, t) {
+function areaNote({ block, area }, t) {
   if (!block?.area_m2) return t('The block has no area yet');
-  const area = formatNumber(block.area_m2);
-  return sharesBlock ? t('Over {{area}} m², shared with other plantings', { area }) : t('Over {{area}} m²', { area });
+  const own = { area: formatNumber(area) };
+  return area < block.area_m2
+    ? t('Over {{area}} m², its share of the block by plants', own)
+    : t('Over {{area}} m²', own);
 }
 
 /** The figures and chart of `usePlantingYield`. */

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AlertStrip, Button, Details, FormDialog, Row, space } from '..';
+import { AlertStrip, Button, Details, FormDialog, Row, space, Text } from '..';
 import { stemsText } from '../../utils/stock';
 
 /** A discard or a correction. `adjustment` is from `useStockAdjustment`; `name` is its cell's, when that is fixed. */
-export function AdjustmentDialog({ kind, name, adjustment: { form, way, before, after }, onClose, children }) {
+export function AdjustmentDialog({ kind, name, adjustment, onClose, children }) {
+  const { form, way, before, after, online, saveAnyway } = adjustment;
   const { t } = useTranslation();
   const discard = kind === 'discard';
   const action = discard ? t('Discard') : t('Correct stock');
@@ -22,10 +23,22 @@ export function AdjustmentDialog({ kind, name, adjustment: { form, way, before, 
         { value: 'remove', label: t('Take out stems') },
       ],
     },
-    stems: { label: discard ? t('Stems to discard') : stemsLabels[way] },
+    stems: {
+      label: discard ? t('Stems to discard') : stemsLabels[way],
+      hint:
+        way === 'counted' && !online
+          ? t('If this stock changes elsewhere before the count is sent, you will be asked which figure stands.')
+          : undefined,
+    },
     reason: { full: true },
   };
   const possible = after?.on_hand >= 0;
+  const remedy = saveAnyway && (
+    <>
+      <Text tone="red">{t('Without a connection, the stock on this tablet may be out of date.')}</Text>
+      <Button kind="danger" title={t('The number is right: save it')} onPress={saveAnyway} />
+    </>
+  );
   return (
     <FormDialog
       form={form}
@@ -35,6 +48,7 @@ export function AdjustmentDialog({ kind, name, adjustment: { form, way, before, 
       submitTitle={action}
       submitKind={discard ? 'red' : 'green'}
       above={children}
+      remedy={remedy}
       onClose={onClose}
     >
       <Row gap={space.sm}>

@@ -15,7 +15,7 @@ function SetupForm({ list, id }) {
     max_cm: { hint: t('Leave it empty for the longest grade.') },
     lat: { hint: t('South of the equator it is negative, such as -0.72.') },
   };
-  return <FormScreen form={form} title={t(form.isNew ? add : one)} ui={ui} />;
+  return <FormScreen form={form} title={t(form.isNew ? add : one)} ui={ui} many />;
 }
 
 export default function SetupFormRoute() {
