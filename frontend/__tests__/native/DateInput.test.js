@@ -1,6 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { DateInput, InstantInput } from '../../components';
+import { Providers } from '../../components/shell/Providers';
 
 /** Taps a field, answers the system's dialog with a date on the tablet's clock, and gives what the dialog was told. */
 async function choose(name, date) {
@@ -29,4 +31,17 @@ test("Given a tablet in any zone, when 00:30 is picked, then it is 00:30 on the 
 
   expect({ mode, is24Hour }).toEqual({ mode: 'time', is24Hour: true });
   expect(onChange).toHaveBeenCalledWith('2027-02-28T21:30:00.000Z');
+});
+
+test('Given an iPad, when a day is turned to, then it is taken only on Done', async () => {
+  const ios = jest.replaceProperty(Platform, 'OS', 'ios');
+  const onChange = jest.fn();
+  render(<DateInput label="Date" value="2027-02-28" onChange={onChange} />, { wrapper: Providers });
+  await userEvent.press(screen.getByRole('button', { name: 'Date' }));
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date(2027, 2, 1, 0, 30));
+  expect(onChange).not.toHaveBeenCalled();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  ios.restore();
+  expect(onChange).toHaveBeenCalledWith('2027-03-01');
 });
