@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
+import { createDatabase } from '../../backend/__tests__/support/database.js';
+import { startServer } from '../../backend/__tests__/support/server.js';
 import { registerCompany } from './api.js';
-import { startServer } from './server.js';
 
 export { expect };
 export * from './api.js';
@@ -23,9 +24,11 @@ export const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
-      const server = await startServer();
+      const database = await createDatabase();
+      const server = await startServer(database.env);
       await provide(server);
       await server.stop();
+      await database.drop();
     },
     { scope: 'worker', timeout: 60_000 },
   ],

@@ -16,13 +16,9 @@ export const engine = new Engine(
   createApi,
 );
 
-let watched = { serverUrl: null, stop: () => {} };
-engine.subscribe(() => {
-  const { serverUrl } = engine;
-  if (serverUrl === watched.serverUrl) return;
-  watched.stop();
-  const onForeground = (foreground) => engine.setForeground(foreground);
-  watched = { serverUrl, stop: watchDevice(serverUrl, { onForeground, onConnected: () => engine.user?.sync.now() }) };
+watchDevice({
+  onForeground: (foreground) => engine.setForeground(foreground),
+  onConnected: () => engine.user?.sync.now(),
 });
 
 engine.setForeground(true);

@@ -32,7 +32,7 @@ async function resolve({ store, sync }, work) {
 export const setAside = ({ store, clock }, write, refusal) =>
   store.change(() => {
     const entry = draftEntry(store, store.view.draft(), { ...write, checkStock: false }, clock.instant());
-    const seq = Math.floor(store.queue.entries.at(-1)?.seq ?? 0) + 1;
+    const seq = store.queue.nextSeq;
     const error = { ...refusal.toJSON(), status: refusal.status };
     return store.save([{ ...entry, seq, state: 'refused', error, holds: [] }]);
   });

@@ -8,7 +8,7 @@ const mentions = (value, id) =>
 export const sameRecord = (a, b) => a.record_id === b.record_id && a.resource === b.resource;
 
 /** Whether `later` would mean something else, or nothing, if it were sent without `earlier`. */
-export function dependsOn(later, earlier) {
+function dependsOn(later, earlier) {
   if (earlier.action === 'photo') return false;
   if (sameRecord(later, earlier) || later.replaces === earlier.id) return true;
   if (later.action === 'close') return sessionsOf(earlier).includes(later.record_id);

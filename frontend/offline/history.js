@@ -10,8 +10,6 @@ export function matches(resource, filters, row) {
     if (name === 'from') return date >= value;
     if (name === 'status') return value.split(',').includes(row.status);
     if (name === 'invoiced') return Boolean(row.invoice_id) === value;
-    if (name === 'status') return value.split(',').includes(row.status);
-    if (name === 'invoiced') return String(Boolean(row.invoice_id)) === String(value);
     return name === 'to' ? date <= value : row[name] === value;
   });
 }

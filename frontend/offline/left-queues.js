@@ -30,7 +30,7 @@ export async function adoptQueue(user, userId) {
   if (!(await leftQueues(user)).some((left) => left.userId === userId)) return;
   await store.change(async () => {
     const left = await queueOf(store, userId);
-    const first = Math.floor(store.queue.entries.at(-1)?.seq ?? 0) + 1;
+    const first = store.queue.nextSeq;
     await store.save(left.entries.map((entry, index) => ({ ...entry, seq: first + index })));
     await left.remove(left.entries);
   });

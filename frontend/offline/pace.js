@@ -8,7 +8,7 @@ const OFFLINE_BATCH = 20;
 /** A character takes up to three bytes, so this many always fit a request. */
 export const MAX_REQUEST_CHARS = Math.floor(LIMITS.jsonBytes / 3) - 1000;
 
-export const toWrite = ({ write_id, resource, action, record_id, body }) => ({
+const toWrite = ({ write_id, resource, action, record_id, body }) => ({
   write_id,
   ...requestFor(resource, action, record_id),
   body: action === 'create' ? { id: record_id, ...body } : body,

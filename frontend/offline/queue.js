@@ -46,6 +46,11 @@ export class Queue {
     this.#prefix = prefix;
   }
 
+  /** The `seq` of an entry that goes after all the others. */
+  get nextSeq() {
+    return Math.floor(this.entries.at(-1)?.seq ?? 0) + 1;
+  }
+
   /** Throws if the disk cannot be read, which is not the same as an empty queue. */
   async load() {
     const texts = await this.#storage.read(await this.#storage.keys(this.#prefix));

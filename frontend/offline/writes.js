@@ -14,7 +14,7 @@ function enqueue({ store, clock }, writes, awaited) {
   return store.change(async () => {
     const draft = store.view.draft();
     const at = clock.instant();
-    const first = Math.floor(store.queue.entries.at(-1)?.seq ?? 0) + 1;
+    const first = store.queue.nextSeq;
     const entries = writes.map((write, index) => {
       try {
         return { ...draftEntry(store, draft, write, at), seq: first + index };

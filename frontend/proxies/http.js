@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { Refusal } from '../../valueobjects/index.js';
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 /** Our server did not answer: no network, a timeout, or a page from someone in between. */
 export const unreachable = (why = {}) =>

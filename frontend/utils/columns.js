@@ -8,7 +8,7 @@ import { formatNumber } from '../../valueobjects/index.js';
  * @property {(value: unknown, row: object) => string} [format] never called for an empty value
  */
 
-export const isBlank = (value) => value === undefined || value === null || value === '';
+const isBlank = (value) => value === undefined || value === null || value === '';
 
 /** A value as it is shown: a number grouped in thousands, and a dash for nothing. */
 export function valueText(value) {

@@ -14,7 +14,7 @@ export const ORDER_STEPS = [
 export const awaitsConfirmation = (order) => holdsStock(order) && Boolean(order.pending_actions?.includes('confirm'));
 
 /** The status to list an order under: it is not called confirmed before the server has said so. */
-export const listedStatus = (order) =>
+const listedStatus = (order) =>
   order.status === 'confirmed' && awaitsConfirmation(order) ? 'requested' : order.status;
 
 export const byShipDate = (a, b) => compareText(a.ship_date, b.ship_date) || compareText(a.id, b.id);

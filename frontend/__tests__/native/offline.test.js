@@ -19,9 +19,9 @@ test('Given AsyncStorage, when keys are set, sealed and removed, then they read 
 
 test('Given the radio and the app’s state, when they change, then the engine hears, and NetInfo calls nobody', () => {
   const events = { onConnected: jest.fn(), onForeground: jest.fn() };
-  watchDevice('https://farm.test', events);
+  watchDevice(events);
   const [[settings]] = NetInfo.configure.mock.calls;
-  expect([settings.reachabilityUrl, settings.reachabilityShouldRun()]).toEqual(['https://farm.test/api/health', false]);
+  expect([settings.reachabilityUrl, settings.reachabilityShouldRun()]).toEqual(['', false]);
 
   for (const isConnected of [true, false, true]) NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
   for (const state of ['background', 'active']) AppState.addEventListener.mock.lastCall[1](state);
