@@ -24,18 +24,6 @@ export function Loading() {
   return <ActivityIndicator aria-label={t('Loading')} size="large" color={colors.primary} style={styles.empty} />;
 }
 
-/** Stands in for a record that `useRecordState` has not found, or not yet. */
-export function NoRecord({ loading }) {
-  const { t } = useTranslation();
-  if (loading) return <Loading />;
-  return (
-    <Empty
-      icon="help-outline"
-      hint={t('This record is not on this tablet. It was deleted, or it needs a connection.')}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xl },
   disc: { padding: space.lg, borderRadius: 999, backgroundColor: colors.primarySoft },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../valueobjects/index.js';
 import { failureText } from '../utils/feedback';
+import { cellName } from '../utils/stock';
 import { AlertStrip } from './AlertStrip';
 import { Text } from './Text';
 
@@ -13,9 +14,7 @@ export function RefusalStrip({ refusal, nameOf, children }) {
       {refusal.shortfalls?.map(({ item_id, variety_id, grade_id, requested, available, short }) => (
         <Text key={item_id ?? variety_id + grade_id} tone="red">
           {t('{{name}}: {{requested}} needed, {{available}} available, short by {{short}}', {
-            name: item_id
-              ? nameOf('items', item_id)
-              : `${nameOf('varieties', variety_id)} ${nameOf('grades', grade_id)}`,
+            name: item_id ? nameOf('items', item_id) : cellName({ variety_id, grade_id }, nameOf),
             requested: formatNumber(requested),
             available: formatNumber(available),
             short: formatNumber(short),

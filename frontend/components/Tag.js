@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { wordFor } from '../utils/words';
 import { Icon } from './Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { space, tones } from './theme';
 
@@ -34,6 +35,16 @@ export function StatusTag({ status }) {
 export function PendingMark() {
   const { t } = useTranslation();
   return <Tag label={t('Pending')} tone="amber" icon="time-outline" />;
+}
+
+/** Both, side by side. */
+export function RecordStatus({ status, pending }) {
+  return (
+    <Row>
+      <StatusTag status={status} />
+      {pending && <PendingMark />}
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { fieldsOf, formatInstant, formatNumber, gradedStockId, groupBy, RESOURCES } from '../../valueobjects/index.js';
 import { entrySummary, entryTitle, lostChanges } from '../utils/entryWords';
 import { confirm, toast } from '../utils/feedback';
+import { dotted } from '../utils/words';
 import { useAttention } from './useAttention';
 import { useLookup } from './useLookup';
 import { useNames } from './useNames';
@@ -81,12 +82,10 @@ export function useSyncScreen() {
           ? t('Refused entries: {{number}}', many)
           : entryTitle(first),
       lines: group.map((entry) => describe(entry).summary),
-      note: [
+      note: dotted(
         t('Entered {{time}}', { time: timeOf(first.at) }),
         holds > 0 && t('Waiting behind it: {{number}}', { number: holds }),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ),
       changes: lostChanges(first, nameOf),
       fixable: isFixable(first),
       discard,

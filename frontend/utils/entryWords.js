@@ -1,7 +1,7 @@
 // Queued writes in the words of the farm: names and numbers, never ids.
 import { formatDay, formatNumber, RESOURCES, sumStems } from '../../valueobjects/index.js';
 import i18n from './i18n';
-import { labelFor, wordFor } from './words';
+import { dotted, labelFor, wordFor } from './words';
 
 const NOUNS = {
   company: 'Company',
@@ -59,7 +59,7 @@ export function recordSummary(record, nameOf) {
   const stems = record.stems ?? (record.lines?.[0]?.stems && sumStems(record.lines));
   const amount = record.qty ?? record.amount;
   const day = record.date ?? record.ship_date ?? record.planned_on ?? record.ordered_on ?? record.period_end;
-  return [
+  return dotted(
     record.name ?? record.label ?? record.email ?? record.number ?? record.pest ?? record.category,
     ...Object.entries(NAMED_BY).map(([field, resource]) => record[field] && nameOf(resource, record[field])),
     record.block_ids?.map((id) => nameOf('blocks', id)).join(', '),
@@ -69,9 +69,7 @@ export function recordSummary(record, nameOf) {
     amount && formatNumber(amount),
     record.batch && i18n.t('Batch {{batch}}', { batch: record.batch }),
     day && formatDay(day),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** An invoice is known by its order and a payment by its invoice, which `parentOf` finds. */

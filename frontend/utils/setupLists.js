@@ -1,6 +1,5 @@
 import { formatNumber } from '../../valueobjects/index.js';
-
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
+import { dotted } from './words';
 
 /** The plain lists of Set-up, by resource. `subtitle(record, nameOf)` is a row's second line. */
 export const SETUP_LISTS = {
@@ -21,7 +20,7 @@ export const SETUP_LISTS = {
     about: 'The beds and greenhouses of each farm',
     empty: 'Add a block for each bed or greenhouse that you plant.',
     subtitle: ({ farm_id, area_m2 }, nameOf) =>
-      joined(nameOf('farms', farm_id), area_m2 && `${formatNumber(area_m2)} m²`),
+      dotted(nameOf('farms', farm_id), area_m2 && `${formatNumber(area_m2)} m²`),
   },
   varieties: {
     icon: 'rose-outline',
@@ -30,7 +29,7 @@ export const SETUP_LISTS = {
     add: 'Add variety',
     about: 'The flowers that you grow',
     empty: 'Add the varieties that you grow.',
-    subtitle: ({ colour, breeder }) => joined(colour, breeder),
+    subtitle: ({ colour, breeder }) => dotted(colour, breeder),
   },
   grades: {
     icon: 'resize-outline',

@@ -50,3 +50,6 @@ export const wordFor = (value, fieldName) => VALUES[fieldName]?.[value] ?? sente
 
 /** Orders names as people do: B2 before B10, whatever the case. */
 export const compareNames = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;
+
+/** The parts of a subtitle, without those that are empty: `Kenya · KES`. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { List, Screen } from '../../components';
 import { useRecordList } from '../../hooks/useRecordList';
+import { dotted } from '../../utils/words';
 
 export default function CustomersRoute() {
   const { t } = useTranslation();
@@ -8,7 +9,7 @@ export default function CustomersRoute() {
   const termsOf = (days) => (days ? t('{{days}}-day terms', { days }) : t('Pays on invoice'));
   const row = ({ name, country, currency, terms_days }) => ({
     title: name,
-    subtitle: [country, currency, termsOf(terms_days)].filter(Boolean).join(' · '),
+    subtitle: dotted(country, currency, termsOf(terms_days)),
   });
   return (
     <Screen title={t('Customers')} scroll={false} narrow>

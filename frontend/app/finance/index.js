@@ -9,6 +9,7 @@ import { useHistory } from '../../hooks/useHistory';
 import { useMoney } from '../../hooks/useMoney';
 import { useNames } from '../../hooks/useNames';
 import { useReportView } from '../../hooks/useReportView';
+import { dotted } from '../../utils/words';
 
 const opener =
   (list) =>
@@ -21,9 +22,7 @@ function Expenses() {
   const money = useMoney();
   const row = ({ category, amount, date, farm_id, supplier_id }) => ({
     title: category,
-    subtitle: [formatDay(date), nameOf('farms', farm_id), supplier_id && nameOf('suppliers', supplier_id)]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: dotted(formatDay(date), nameOf('farms', farm_id), supplier_id && nameOf('suppliers', supplier_id)),
     value: money(amount),
   });
   return (

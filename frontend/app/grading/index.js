@@ -12,7 +12,7 @@ import {
   Grid,
   IconButton,
   Loading,
-  NoRecord,
+  NoRecordScreen,
   PendingMark,
   Row,
   Screen,
@@ -215,14 +215,11 @@ export default function GradingScreen() {
   const { session, loading, farms, chooseFarm, leftOpen, ...state } = useGradingSession(id);
   const actions = useSessionActions(session, !id);
   const refused = useRefusedRows();
+  if (!session && id) return <NoRecordScreen title={t('Grading')} loading={loading} />;
   if (!session) {
     return (
       <Screen title={t('Grading')}>
-        {id ? (
-          <NoRecord loading={loading} />
-        ) : (
-          <Empty hint={t('Grading needs a farm. An admin adds one under Set-up.')} />
-        )}
+        <Empty hint={t('Grading needs a farm. An admin adds one under Set-up.')} />
       </Screen>
     );
   }

@@ -13,7 +13,7 @@ import {
   FormDialog,
   Grid,
   ListRow,
-  NoRecord,
+  NoRecordScreen,
   PendingMark,
   Row,
   Screen,
@@ -77,13 +77,7 @@ export default function InvoiceRoute() {
   const { company } = useSession();
   const { nameOf } = useNames();
   const [payment, setPayment] = useState(null);
-  if (!invoice) {
-    return (
-      <Screen title={t('Invoice')}>
-        <NoRecord loading={loading} />
-      </Screen>
-    );
-  }
+  if (!invoice) return <NoRecordScreen title={t('Invoice')} loading={loading} />;
 
   const { number, currency, total } = invoice;
   const foreign = currency !== company.currency;

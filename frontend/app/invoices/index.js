@@ -8,7 +8,7 @@ import { useHistory } from '../../hooks/useHistory';
 import { useNames } from '../../hooks/useNames';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { wordFor } from '../../utils/words';
+import { dotted, wordFor } from '../../utils/words';
 
 /** A tablet holds every invoice with a balance. Settled ones come from history. */
 const OWING = ['owing', 'overdue', 'unpaid', 'part_paid'];
@@ -54,9 +54,7 @@ export default function InvoicesRoute() {
     const left = balance > 0 && balance < total && t('{{amount}} to pay', { amount: formatMoney(balance, currency) });
     return {
       title: nameOf('customers', customer_id),
-      subtitle: [number ?? t('No number yet'), t('Due {{date}}', { date: formatDay(due_on) }), left]
-        .filter(Boolean)
-        .join(' · '),
+      subtitle: dotted(number ?? t('No number yet'), t('Due {{date}}', { date: formatDay(due_on) }), left),
       value: formatMoney(total, currency),
       status: invoiceStatus(invoice, today),
     };

@@ -1,7 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatDay, formatMoney, lineAmount, plusDays, pricedLines, RESOURCES } from '../../../valueobjects/index.js';
-import { Card, Details, FormScreen, NoRecord, Screen } from '../../components';
+import { Card, Details, FormScreen, NoRecordScreen } from '../../components';
 import { OrderLines } from '../../components/orders/OrderLines';
 import { useRecordState } from '../../hooks/useRecord';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -53,9 +53,5 @@ export default function NewInvoiceRoute() {
   const { record, loading } = useRecordState('orders', order_id);
   if (!order_id) return <Redirect href="/invoices?show=to_invoice" />;
   if (record) return <NewInvoice order={record} />;
-  return (
-    <Screen title={t('Add invoice')}>
-      <NoRecord loading={loading} />
-    </Screen>
-  );
+  return <NoRecordScreen title={t('Add invoice')} loading={loading} />;
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormDialog, NoRecord, Screen } from '../../components';
+import { FormDialog, NoRecordScreen } from '../../components';
 import { OrderForm } from '../../components/orders/OrderForm';
 import { useOrderForm } from '../../hooks/useOrderForm';
 import { useRecordState } from '../../hooks/useRecord';
@@ -36,9 +36,5 @@ export default function NewOrderRoute() {
   const { record, loading } = useRecordState('orders', copy);
   const title = copy ? t('Copy to a new date') : t('Add order');
   if (!copy || record) return <NewOrder source={record} title={title} />;
-  return (
-    <Screen title={title}>
-      <NoRecord loading={loading} />
-    </Screen>
-  );
+  return <NoRecordScreen title={title} loading={loading} />;
 }

@@ -6,7 +6,7 @@ import { AlertStrip, Chips, List, Screen } from '../../components';
 import { usePlantings } from '../../hooks/usePlantings';
 import { useCan } from '../../hooks/useRecordList';
 import { useSyncState } from '../../hooks/useSyncState';
-import { wordFor } from '../../utils/words';
+import { dotted, wordFor } from '../../utils/words';
 
 export default function Plantings() {
   const { t } = useTranslation();
@@ -22,12 +22,10 @@ export default function Plantings() {
 
   const row = (planting) => ({
     title: `${planting.block} · ${planting.variety}`,
-    subtitle: [
+    subtitle: dotted(
       t('{{plants}} plants, {{day}}', { plants: formatNumber(planting.plants), day: formatDay(planting.planted_on) }),
       isYielding(planting.stage) && t('{{stems}} stems/week', { stems: formatNumber(weeklyYield(planting)) }),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
     status: planting.stage,
     keywords: t(wordFor(planting.stage)),
   });

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatInstant } from '../../../valueobjects/index.js';
-import { AlertStrip, Button, FormScreen, PendingMark } from '../../components';
-import { PestInput } from '../../components/scouting/PestInput';
+import { AlertStrip, Button, FormScreen, PendingMark, SuggestingInput } from '../../components';
 import { PhotoInput } from '../../components/scouting/PhotoInput';
 import { SeverityChips } from '../../components/scouting/Severity';
 import { usePhoto } from '../../hooks/usePhoto';
@@ -33,7 +32,7 @@ export default function Observation() {
   const form = useObservationForm(id, block_id);
   const ui = {
     block_id: { full: true, empty: t('There are no blocks yet. The farm admin adds them under Set-up.') },
-    pest: { label: t('Pest or disease'), control: PestInput, recent: useRecentPests(), full: true },
+    pest: { label: t('Pest or disease'), control: SuggestingInput, suggestions: useRecentPests(), full: true },
     severity: { control: SeverityChips, full: true },
     photo: { label: t('Photo'), control: PhotoInput, saved: usePhoto(form.record) },
   };

@@ -8,6 +8,7 @@ import { useBedIntervals } from '../../hooks/useBedIntervals';
 import { useHistory } from '../../hooks/useHistory';
 import { useNames } from '../../hooks/useNames';
 import { useCan } from '../../hooks/useRecordList';
+import { dotted } from '../../utils/words';
 
 export default function BedObservations() {
   const { t } = useTranslation();
@@ -19,13 +20,11 @@ export default function BedObservations() {
 
   const row = ({ pest, severity, count, note, observed_at, alert_open, photo_path, pending_photo }) => ({
     title: pest,
-    subtitle: [
+    subtitle: dotted(
       formatInstant(observed_at, intervals.timeZone),
       count !== null && t('Count {{number}}', { number: formatNumber(count) }),
       note,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
     tags: (
       <>
         <SeverityTag severity={severity} />

@@ -9,12 +9,10 @@ import {
   Details,
   FormDialog,
   Grid,
-  NoRecord,
-  PendingMark,
+  NoRecordScreen,
+  RecordStatus,
   RefusalStrip,
-  Row,
   Screen,
-  StatusTag,
   Text,
 } from '../../components';
 import { ProductsTable } from '../../components/spraying/ProductsTable';
@@ -83,12 +81,7 @@ function Facts({ application }) {
   const timeZone = useSession().company.time_zone;
   const { block_ids, planned_on, water_l, applied_at, operator, weather, no_entry_until, no_harvest_until } =
     application;
-  const status = (
-    <Row>
-      <StatusTag status={standingOf(application, today)} />
-      {application.pending && <PendingMark />}
-    </Row>
-  );
+  const status = <RecordStatus status={standingOf(application, today)} pending={application.pending} />;
   const rows = [
     [t('Status'), status],
     [t('Blocks'), block_ids.map((id) => nameOf('blocks', id)).join(', ')],
@@ -113,13 +106,7 @@ export default function Application() {
   const { application, loading, lines, open, refusal, cancel, withdraw } = useApplication(id);
   const { nameOf } = useNames();
   const [recording, setRecording] = useState(false);
-  if (!application) {
-    return (
-      <Screen title={t('Application')}>
-        <NoRecord loading={loading} />
-      </Screen>
-    );
-  }
+  if (!application) return <NoRecordScreen title={t('Application')} loading={loading} />;
   const record = (
     <Button kind="green" icon="checkmark" title={t('Record application')} onPress={() => setRecording(true)} />
   );

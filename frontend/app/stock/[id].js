@@ -10,7 +10,7 @@ import {
   Empty,
   Grid,
   ListRow,
-  NoRecord,
+  NoRecordScreen,
   PendingMark,
   Screen,
   Split,
@@ -127,9 +127,5 @@ export default function StockCellRoute() {
   const { id } = useLocalSearchParams();
   const cell = useStockCells().find((one) => one.id === id);
   if (cell) return <StockCell cell={cell} />;
-  return (
-    <Screen title={t('Graded stock')}>
-      <NoRecord />
-    </Screen>
-  );
+  return <NoRecordScreen title={t('Graded stock')} />;
 }

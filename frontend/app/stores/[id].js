@@ -9,7 +9,7 @@ import {
   Figure,
   FormDialog,
   Grid,
-  NoRecord,
+  NoRecordScreen,
   PendingMark,
   Screen,
   Split,
@@ -89,13 +89,7 @@ export default function Item() {
   const { company } = useSession();
   const keeps = useCan()('stock-moves');
   const [dialog, setDialog] = useState(null);
-  if (!item) {
-    return (
-      <Screen title={t('Item')}>
-        <NoRecord loading={loading} />
-      </Screen>
-    );
-  }
+  if (!item) return <NoRecordScreen title={t('Item')} loading={loading} />;
 
   const close = () => setDialog(null);
   const receive = () =>

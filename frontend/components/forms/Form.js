@@ -7,8 +7,8 @@ import { AlertStrip } from '../AlertStrip';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Dialog } from '../Dialog';
-import { NoRecord } from '../Empty';
 import { Grid, Column } from '../Layout';
+import { NoRecordScreen } from '../NoRecordScreen';
 import { RefusalStrip } from '../RefusalStrip';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
@@ -70,13 +70,7 @@ function RemovalButtons({ form: { record, toggleArchived, remove } }) {
 export function FormScreen({ form, title, ui, submitTitle, above, summary, remedy, many, removable = true, children }) {
   const { t } = useTranslation();
   useLeaveGuard(form.dirty, form.isSaved, form.saving);
-  if (form.missing) {
-    return (
-      <Screen title={title}>
-        <NoRecord loading={form.loading} />
-      </Screen>
-    );
-  }
+  if (form.missing) return <NoRecordScreen title={title} loading={form.loading} />;
   const actions = (
     <>
       <FormProblem form={form} ui={ui}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../valueobjects/index.js';
 import { toastFailure } from '../../utils/feedback';
+import { dotted } from '../../utils/words';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Empty } from '../Empty';
@@ -33,7 +34,7 @@ const Entry = memo(function Entry({ row, nameOf, onOpen, onUndo, onReject }) {
             {formatNumber(row.stems)} · {whatOf(row, nameOf)}
           </Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
-            {[nameOf('varieties', row.variety_id), bunchesOf(row)].filter(Boolean).join(' · ')}
+            {dotted(nameOf('varieties', row.variety_id), bunchesOf(row))}
           </Text>
         </Tap>
         {row.pending && (

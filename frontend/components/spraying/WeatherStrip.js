@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatNumber, formatTime, needsWeatherCaution } from '../../../valueobjects/index.js';
+import { dotted } from '../../utils/words';
 import { AlertStrip } from '../AlertStrip';
 import { Text } from '../Text';
 
@@ -15,7 +16,7 @@ export function WeatherStrip({ weather, timeZone }) {
     weather.rain ? t('Rain') : t('No rain'),
     weather.at && formatTime(weather.at, timeZone),
   ];
-  const text = words.filter(Boolean).join(' · ');
+  const text = dotted(...words);
   if (!needsWeatherCaution(weather)) return <AlertStrip tone="main" icon="partly-sunny" text={text} />;
   return (
     <AlertStrip tone="amber" text={text}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatInstant } from '../../../valueobjects/index.js';
 import { signedQuantityText } from '../../utils/quantities';
+import { dotted } from '../../utils/words';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Empty, Loading } from '../Empty';
@@ -26,7 +27,7 @@ export function Movements({ item, moves: { records, loading, more, offline, load
           key={id}
           icon={KINDS[kind].icon}
           title={t(KINDS[kind].word)}
-          subtitle={[formatInstant(at, timeZone), reason].filter(Boolean).join(' · ')}
+          subtitle={dotted(formatInstant(at, timeZone), reason)}
           value={signedQuantityText(qty, item)}
           pending={pending}
           onPress={ref_id ? () => onOpen(`${KINDS[kind].page}/${ref_id}`) : undefined}

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { RESOURCES } from '../../../../valueobjects/index.js';
-import { FormScreen } from '../../../components';
-import { CategoryInput } from '../../../components/finance/CategoryInput';
+import { FormScreen, SuggestingInput } from '../../../components';
 import { useCategories } from '../../../hooks/useFinance';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSession } from '../../../hooks/useSession';
@@ -13,7 +12,7 @@ export default function BudgetScreen() {
   const month = RESOURCES.budgets.fields.month.schema.safeParse(params.month).data;
   const form = useRecordForm('budgets', { id: params.id, initial: month && { month } });
   const ui = {
-    category: { control: CategoryInput, suggestions: useCategories(), full: true },
+    category: { control: SuggestingInput, suggestions: useCategories(), full: true },
     amount: { suffix: useSession().company.currency },
   };
   return <FormScreen form={form} title={form.isNew ? t('Add budget') : t('Budget')} ui={ui} />;

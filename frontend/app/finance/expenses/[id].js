@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { AlertStrip, FormScreen } from '../../../components';
-import { CategoryInput } from '../../../components/finance/CategoryInput';
+import { AlertStrip, FormScreen, SuggestingInput } from '../../../components';
 import { useCategories } from '../../../hooks/useFinance';
 import { useRecord } from '../../../hooks/useRecord';
 import { useRecordForm } from '../../../hooks/useRecordForm';
@@ -27,7 +26,7 @@ export default function ExpenseScreen() {
     only: ['category', 'amount', 'date', 'farm_id', 'supplier_id', 'po_id'],
   });
   const ui = {
-    category: { control: CategoryInput, suggestions: useCategories(), full: true },
+    category: { control: SuggestingInput, suggestions: useCategories(), full: true },
     amount: { suffix: company.currency },
     supplier_id: { disabled: Boolean(order) },
     po_id: { hidden: true },

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../../../../valueobjects/index.js';
-import { Button, Card, Details, Empty, ListRow, NoRecord, Screen, StatusTag } from '../../../components';
+import { Button, Card, Details, Empty, ListRow, NoRecordScreen, Screen, StatusTag } from '../../../components';
 import { useSupplierPayments } from '../../../hooks/useFinance';
 import { useMoney } from '../../../hooks/useMoney';
 import { useNames } from '../../../hooks/useNames';
@@ -12,13 +12,7 @@ export default function SupplierPaymentsScreen() {
   const { order, loading, payments, paid, balance } = useSupplierPayments(id);
   const { nameOf } = useNames();
   const money = useMoney();
-  if (!order) {
-    return (
-      <Screen title={t('Supplier payments')}>
-        <NoRecord loading={loading} />
-      </Screen>
-    );
-  }
+  if (!order) return <NoRecordScreen title={t('Supplier payments')} loading={loading} />;
   const pay = () => router.navigate(`/finance/expenses/new?po_id=${id}&amount=${balance ?? ''}`);
   return (
     <Screen

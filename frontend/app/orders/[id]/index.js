@@ -9,7 +9,7 @@ import {
   Details,
   FormDialog,
   Grid,
-  NoRecord,
+  NoRecordScreen,
   Row,
   Screen,
   space,
@@ -72,13 +72,7 @@ export default function OrderRoute() {
   const can = useCan();
   const { wide } = useLayout();
   const [dialog, setDialog] = useState(null);
-  if (!order) {
-    return (
-      <Screen title={t('Order')}>
-        <NoRecord loading={loading} />
-      </Screen>
-    );
-  }
+  if (!order) return <NoRecordScreen title={t('Order')} loading={loading} />;
 
   const close = () => setDialog(null);
   const run = {

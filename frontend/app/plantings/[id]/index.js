@@ -7,7 +7,7 @@ import {
   Card,
   Column,
   Details,
-  NoRecord,
+  NoRecordScreen,
   PendingMark,
   Row,
   Screen,
@@ -119,9 +119,5 @@ export default function Planting() {
   const { t } = useTranslation();
   const { record, loading } = useRecordState('plantings', useLocalSearchParams().id);
   if (record) return <PlantingPage planting={record} />;
-  return (
-    <Screen title={t('Planting')}>
-      <NoRecord loading={loading} />
-    </Screen>
-  );
+  return <NoRecordScreen title={t('Planting')} loading={loading} />;
 }

@@ -1,24 +1,22 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay, formatMoney, stillToReceive } from '../../../../valueobjects/index.js';
+import { formatDay, stillToReceive } from '../../../../valueobjects/index.js';
 import {
   Button,
   Card,
   Details,
   FormDialog,
   Grid,
-  NoRecord,
-  PendingMark,
-  Row,
+  NoRecordScreen,
+  RecordStatus,
   Screen,
-  StatusTag,
   Table,
   Text,
 } from '../../../components';
+import { useMoney } from '../../../hooks/useMoney';
 import { useNames } from '../../../hooks/useNames';
 import { usePurchase, useReceiveForm } from '../../../hooks/usePurchase';
-import { useSession } from '../../../hooks/useSession';
 import { quantityText } from '../../../utils/quantities';
 
 function ReceiveDialog({ order, onClose }) {
@@ -41,15 +39,9 @@ function ReceiveDialog({ order, onClose }) {
 function Contents({ order }) {
   const { t } = useTranslation();
   const { nameOf, find } = useNames();
-  const { currency } = useSession().company;
+  const money = useMoney();
   const inUnit = (qty, { item_id }) => quantityText(qty, find('items', item_id));
-  const money = (amount) => formatMoney(amount, currency);
-  const status = (
-    <Row>
-      <StatusTag status={order.status} />
-      {order.pending && <PendingMark />}
-    </Row>
-  );
+  const status = <RecordStatus status={order.status} pending={order.pending} />;
   const rows = [
     [t('Status'), status],
     [t('Supplier'), nameOf('suppliers', order.supplier_id)],
@@ -85,13 +77,7 @@ export default function Purchase() {
   const { id } = useLocalSearchParams();
   const { order, loading, may, send, cancel } = usePurchase(id);
   const [receiving, setReceiving] = useState(false);
-  if (!order) {
-    return (
-      <Screen title={t('Purchase order')}>
-        <NoRecord loading={loading} />
-      </Screen>
-    );
-  }
+  if (!order) return <NoRecordScreen title={t('Purchase order')} loading={loading} />;
   const nextStep =
     (may('send') && <Button icon="send" title={t('Mark as sent')} onPress={send} />) ||
     (may('receive') && (

@@ -1,24 +1,24 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay, formatMoney, purchaseOrders } from '../../../../valueobjects/index.js';
+import { formatDay, purchaseOrders } from '../../../../valueobjects/index.js';
 import { Chips, List, Screen } from '../../../components';
 import { useHistory } from '../../../hooks/useHistory';
 import { useAwaitedPurchases } from '../../../hooks/useItem';
+import { useMoney } from '../../../hooks/useMoney';
 import { useNames } from '../../../hooks/useNames';
 import { useCan } from '../../../hooks/useRecordList';
-import { useSession } from '../../../hooks/useSession';
 import { wordFor } from '../../../utils/words';
 
 function PurchaseList({ title, addPath, ...list }) {
   const { t } = useTranslation();
   const { nameOf } = useNames();
-  const { currency } = useSession().company;
+  const money = useMoney();
   const can = useCan();
   const row = ({ supplier_id, ordered_on, lines, total, status }) => ({
     title: nameOf('suppliers', supplier_id),
     subtitle: `${formatDay(ordered_on)} · ${lines.map(({ item_id }) => nameOf('items', item_id)).join(', ')}`,
-    value: formatMoney(total, currency),
+    value: money(total),
     status,
   });
   return (

@@ -9,11 +9,9 @@ import {
   FormDialog,
   Grid,
   IconButton,
-  NoRecord,
-  PendingMark,
-  Row,
+  NoRecordScreen,
+  RecordStatus,
   Screen,
-  StatusTag,
   Table,
   Text,
 } from '../../../../components';
@@ -39,13 +37,7 @@ export default function PayRunScreen() {
   const { run, loading, farm, lines, totals, approve, remove, sharePayslip } = usePayRun(id);
   const money = useMoney();
   const [paying, setPaying] = useState(false);
-  if (!run) {
-    return (
-      <Screen title={t('Pay run')}>
-        <NoRecord loading={loading} />
-      </Screen>
-    );
-  }
+  if (!run) return <NoRecordScreen title={t('Pay run')} loading={loading} />;
 
   const amount = (key, title) => ({ key, title, numeric: true, width: 150, format: money });
   const payslip = (line) => (
@@ -80,12 +72,7 @@ export default function PayRunScreen() {
       />
     </Grid>
   );
-  const status = (
-    <Row>
-      <StatusTag status={run.status} />
-      {run.pending && <PendingMark />}
-    </Row>
-  );
+  const status = <RecordStatus status={run.status} pending={run.pending} />;
   return (
     <Screen title={t('Pay run')} actions={actions}>
       <Card title={periodOf(run)}>
