@@ -1,6 +1,4 @@
 // A day is a `YYYY-MM-DD` string and an instant an ISO string in UTC, so both sort and compare as text.
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
@@ -14,8 +12,11 @@ const toDay = (date) => formatISO(date, { representation: 'date' });
 // date-fns-tz has the same function, but it brings all of date-fns into the app's bundle.
 const formatInTimeZone = (instant, timeZone, pattern) => format(toZonedTime(instant, timeZone), pattern);
 
-export const plusDays = (day, days) => toDay(addDays(parseISO(day), days));
-export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
+// These two run for every row of a list. A bare day is read as midnight UTC, where all days are equally long.
+const DAY = 86_400_000;
+export const plusDays = (day, days) => new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+
 export const weekStart = (day) => toDay(startOfISOWeek(parseISO(day)));
 export const weekEnd = (day) => toDay(endOfISOWeek(parseISO(day)));
 export const monthStart = (day) => `${day.slice(0, 7)}-01`;
