@@ -4,8 +4,8 @@ import { REPORTS } from '../../valueobjects/index.js';
 import { engine } from './engine';
 import { useEngineParts, useOnline } from './useEngine';
 
-/** On a busy farm the data changes with every sync, and each answer costs the farm money. */
-const REFRESH_AT_MOST_EVERY_MS = 15_000;
+/** On a busy farm the data changes with every sync, and each answer costs the farm money: a long one waits longer. */
+const pauseAfter = (rows = 0) => Math.min(5 * 60_000, Math.max(15_000, 100 * rows));
 const NO_ROWS = [];
 
 /**
@@ -39,15 +39,19 @@ export function useReport(name, params) {
       const given = JSON.parse(query);
       if (last.key !== key) show({ answer: await reports.last(name, given), loading: true });
       await reports.fetch(name, given).then(
-        (answer) => show({ answer, loading: false, failure: null }),
+        (answer) => {
+          turn.rows = answer.rows.length;
+          show({ answer, loading: false, failure: null });
+        },
         async (failure) => {
           const answer = failure.offline && (await reports.last(name, given));
           show({ ...(answer && { answer }), loading: false, failure });
         },
       );
     };
-    const dueIn = last.key === key && last.online === online ? last.at + REFRESH_AT_MOST_EVERY_MS - Date.now() : 0;
-    const timer = setTimeout(ask, Math.min(REFRESH_AT_MOST_EVERY_MS, Math.max(0, dueIn)));
+    const pause = pauseAfter(last.rows);
+    const dueIn = last.key === key && last.online === online ? last.at + pause - Date.now() : 0;
+    const timer = setTimeout(ask, Math.min(pause, Math.max(0, dueIn)));
     return () => clearTimeout(timer);
   }, [key, name, query, sources, online, focused]);
 

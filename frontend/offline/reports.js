@@ -1,5 +1,6 @@
 const MOST_KEPT = 12;
-const MOST_CHARS = 100_000;
+/** Android holds 2 MB in a key, and 6 MB in all. */
+const MOST_CHARS = { each: 600_000, all: 1_200_000 };
 
 /** The last answer of the reports that were looked at most recently, for when there is no connection. */
 export class Reports {
@@ -39,17 +40,19 @@ export class Reports {
   async #keep(key, answer) {
     const { storage } = this.#store.device;
     const text = JSON.stringify(answer);
-    if (text.length > MOST_CHARS) return storage.write({ remove: [key] });
+    if (text.length > MOST_CHARS.each) return storage.write({ remove: [key] });
     const indexKey = `${this.#prefix}index`;
     const [indexText] = await storage.read([indexKey]);
-    const newestFirst = [...new Set([key, ...JSON.parse(indexText ?? '[]')])];
-    const index = JSON.stringify(newestFirst.slice(0, MOST_KEPT));
+    const older = JSON.parse(indexText ?? '[]').filter((one) => one.key !== key);
+    const newestFirst = [{ key, chars: text.length }, ...older];
+    let total = 0;
+    const kept = newestFirst.slice(0, MOST_KEPT).filter(({ chars }) => (total += chars) <= MOST_CHARS.all);
     await storage.write({
       set: [
-        [indexKey, index],
+        [indexKey, JSON.stringify(kept)],
         [key, text],
       ],
-      remove: newestFirst.slice(MOST_KEPT),
+      remove: newestFirst.slice(kept.length).map((one) => one.key),
     });
   }
 }

@@ -96,3 +96,27 @@ test('Given a report on screen, when polls pass, then it is asked for again only
   await aWhile();
   expect(server.get).toHaveBeenCalledTimes(2);
 });
+
+test('Given a report of 2,000 rows, when its data changes, then it waits minutes rather than seconds to ask again', async () => {
+  jest.useFakeTimers();
+  const pass = (minutes) => act(() => jest.advanceTimersByTimeAsync(minutes * 60_000));
+  server.get.mockResolvedValue({ rows: Array(2000).fill({}), totals: {} });
+  renderHook(() => useReport('grading', RANGE));
+  await pass(1);
+  await server.create('varieties', { name: 'Athena' });
+  await sync();
+  await pass(2);
+  expect(server.get).toHaveBeenCalledTimes(1);
+  await pass(1);
+  expect(server.get).toHaveBeenCalledTimes(2);
+});
+
+test('Given three long reports, when they outgrow their room on the tablet, then the newest two are kept', async () => {
+  const { reports, store } = engine.user;
+  const names = ['production', 'grading', 'rejects'];
+  server.get.mockResolvedValue({ rows: ['x'.repeat(500_000)], totals: {} });
+  for (const name of names) await reports.fetch(name, RANGE);
+  await store.change(() => {});
+  const kept = await Promise.all(names.map((name) => reports.last(name, RANGE)));
+  expect(kept.map(Boolean)).toEqual([false, true, true]);
+});
