@@ -101,3 +101,24 @@ test('Given a sent purchase order, when part of it is paid, then the rest is its
   await expect(byId(page, 'detail:Balance')).toContainText('KES 2,000.00');
   expect(await admin.list('expenses')).toMatchObject([{ po_id: order.id, supplier_id: supplier.id, amount: 1000 }]);
 });
+
+test('Given more employees than fit a page, when a pay run lacks days on the next page, then Save turns to them', async ({
+  page,
+  admin,
+}) => {
+  for (let number = 1; number <= 12; number += 1)
+    await admin.create('employees', { name: `Worker ${number}`, rate_type: 'daily', rate: 500 });
+  await signIn(page, await admin.invite('finance'), '/payroll/runs/new');
+  await fill(page, { 'Working days': 20 });
+  await button(page, 'Fill empty days with the working days').click();
+  await button(page, 'Next page').click();
+  await fill(byId(page, 'line:11'), { 'Days worked': '' });
+  await button(page, 'Previous page').click();
+  await fill(byId(page, 'line:0'), { 'Days worked': 10 });
+  await button(page, 'Save').click();
+  await expect(byId(page, 'line:11').getByRole('alert')).toBeVisible();
+
+  await fill(byId(page, 'line:11'), { 'Days worked': 2 });
+  await button(page, 'Save').click();
+  await expect(byId(page, 'detail:Net pay')).toContainText('KES 106,000.00');
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { search } from '../utils/search';
@@ -6,9 +6,30 @@ import { Button } from './Button';
 import { Empty, Loading } from './Empty';
 import { SearchBox } from './Input';
 import { ListRow } from './ListRow';
-import { listSurface, space } from './theme';
+import { LIST_WINDOW, listSurface, space } from './theme';
 
 const SCREENFUL = 15;
+
+const RecordRow = memo(function RecordRow({ record, row, onOpen }) {
+  return (
+    <ListRow
+      pending={record.pending}
+      status={record.archived ? 'archived' : undefined}
+      onPress={onOpen && (() => onOpen(record))}
+      {...row(record)}
+    />
+  );
+});
+
+/** Wording every record is slow, so it is done at a search's first letter and kept for the next ones. */
+function useFound(records, row, query) {
+  const searching = query !== '';
+  const texts = useMemo(() => {
+    const textOf = ({ title, subtitle, keywords }) => [title, subtitle, keywords].join(' ');
+    return new Map(searching ? records.map((record) => [record, textOf(row(record))]) : []);
+  }, [records, row, searching]);
+  return search(records, query, (record) => texts.get(record));
+}
 
 /**
  * A searchable list that fills a `Screen scroll={false}`. `row(record)` gives the props of its `ListRow`, whose title,
@@ -19,10 +40,7 @@ export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filte
   const { more, loadMore, loading, offline } = history;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const found = search(records, query, (record) => {
-    const { title, subtitle, keywords } = row(record);
-    return [title, subtitle, keywords].join(' ');
-  });
+  const found = useFound(records, row, query);
   const searchesOn = Boolean(query) && more && !offline && found.length < SCREENFUL;
   useEffect(() => {
     if (searchesOn && !loading) loadMore({ large: true });
@@ -42,15 +60,9 @@ export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filte
         keyboardShouldPersistTaps="handled"
         initialNumToRender={SCREENFUL}
         data={found}
+        windowSize={LIST_WINDOW}
         keyExtractor={(record) => record.id}
-        renderItem={({ item }) => (
-          <ListRow
-            pending={item.pending}
-            status={item.archived ? 'archived' : undefined}
-            onPress={onOpen && (() => onOpen(item))}
-            {...row(item)}
-          />
-        )}
+        renderItem={({ item }) => <RecordRow record={item} row={row} onOpen={onOpen} />}
         ListEmptyComponent={loading || searchesOn ? <Loading /> : nothing}
         ListFooterComponent={
           more && !offline ? <Button kind="quiet" title={t('Show older')} loading={loading} onPress={loadMore} /> : null

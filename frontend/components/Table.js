@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { cellText } from '../utils/columns';
@@ -6,6 +7,8 @@ import { Pager, usePage } from './Pager';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors, space, TARGET } from './theme';
+
+const SCREENFUL = 12;
 
 const widthOf = (column) => column.width ?? (column.numeric ? 96 : 140);
 
@@ -32,9 +35,11 @@ function Cell({ column, variant, tone, children }) {
 export function Table({ columns, rows, totals, onRowPress, empty, pageSize = 50, testID }) {
   const { t } = useTranslation();
   const page = usePage(rows.length, pageSize);
+  // A new table paints its first rows at once, and the rest while the screen already answers.
+  const drawn = useDeferredValue(pageSize, SCREENFUL);
   if (rows.length === 0) return <Empty hint={empty ?? t('Nothing to show yet.')} />;
 
-  const shown = rows.slice(page.first, page.end);
+  const shown = rows.slice(page.first, page.end).slice(0, drawn);
   const Line = onRowPress ? Tap : View;
   return (
     <View testID={testID}>

@@ -43,6 +43,9 @@ export const surface = { ...card, overflow: 'hidden' };
 /** The same for a list that fills its place. Any `overflow` of ours, even undefined, would stop it scrolling on a tablet. */
 export const listSurface = { ...card, flex: 1 };
 
+/** How many screenfuls of a long list are kept drawn. React Native's 21 makes every change to it slow. */
+export const LIST_WINDOW = 5;
+
 export const paperTheme = {
   ...DefaultTheme,
   roundness: radius / 4,

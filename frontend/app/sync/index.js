@@ -12,6 +12,7 @@ import {
   Grid,
   ListRow,
   colors,
+  LIST_WINDOW,
   Screen,
   space,
   Tag,
@@ -146,6 +147,7 @@ export default function SyncScreen() {
     <Screen title={t('Sync')} scroll={false} narrow>
       <FlatList
         data={pending}
+        windowSize={LIST_WINDOW}
         keyExtractor={({ id }) => id}
         renderItem={renderEntry}
         ListHeaderComponent={header}

@@ -5,7 +5,7 @@ import { formatNumber } from '../../../valueobjects/index.js';
 import { TitleBar } from '../Card';
 import { Empty, Loading } from '../Empty';
 import { ListRow } from '../ListRow';
-import { surface } from '../theme';
+import { LIST_WINDOW, surface } from '../theme';
 
 /** A day's saved harvests. `stems` is the whole day's, whatever is searched for. */
 export const DayEntries = memo(function DayEntries({ entries, stems, loading, onOpen }) {
@@ -18,6 +18,7 @@ export const DayEntries = memo(function DayEntries({ entries, stems, loading, on
         contentContainerStyle={styles.grow}
         keyboardShouldPersistTaps="handled"
         data={entries}
+        windowSize={LIST_WINDOW}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ListRow

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { Empty } from '../Empty';
-import { listSurface, useLayout } from '../theme';
+import { LIST_WINDOW, listSurface, useLayout } from '../theme';
 import { SheetLine } from './SheetLine';
 
 /** The column that is typed down. Its `ref` has `focusFirst()`. */
@@ -32,6 +32,7 @@ export function Sheet({ ref, lines, disabled, onType, onLeave }) {
       removeClippedSubviews={false}
       initialNumToRender={14}
       data={lines}
+      windowSize={LIST_WINDOW}
       keyExtractor={({ planting }) => planting.id}
       renderItem={({ item, index }) => (
         <SheetLine
