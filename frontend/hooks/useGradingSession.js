@@ -5,6 +5,7 @@ import {
   gradingFigures,
   RESOURCES,
   sessionId,
+  sumOf,
   sumStems,
   ungraded,
 } from '../../valueobjects/index.js';
@@ -33,6 +34,10 @@ function todaysSession(sessions, farm_id, date) {
   return newestFirst.find(({ status }) => status === 'open') ?? newestFirst[0] ?? unopened({ farm_id, date, batch: 1 });
 }
 
+/** The sessions of earlier days that were never closed, oldest first. */
+export const leftOpenAmong = (sessions, today) =>
+  sessions.filter(({ status, date }) => status === 'open' && date < today).sort((a, b) => compareText(a.date, b.date));
+
 /** The session with this id, or without one, the session that today's entries go into on the chosen farm. */
 export function useGradingSession(id) {
   const today = useToday();
@@ -51,13 +56,12 @@ export function useGradingSession(id) {
 
   const ofFarm = sessions.filter(({ farm_id }) => farm_id === session?.farm_id);
   const ofDay = ofFarm.filter(({ date }) => date === session.date);
-  const leftOpen = ofFarm.filter((one) => one.status === 'open' && one.date < today && one.id !== session.id);
   return {
     session,
     loading: named.loading,
     farms: id ? [] : farms,
     chooseFarm,
-    leftOpen: leftOpen.sort((a, b) => compareText(a.date, b.date)),
+    leftOpen: leftOpenAmong(ofFarm, today).filter((one) => one.id !== session.id),
     /** The batch that follows a closed session, unless the tablet no longer knows that day's other batches. */
     nextBatch: ofDay.length ? firstOpenBatch(ofDay) : null,
     day: useDayFigures(session, ofDay, today),
@@ -76,7 +80,7 @@ function useDayFigures(session, ofDay, today) {
     return sumStems(harvests.filter((harvest) => harvest.date === date && farmOf(harvest) === farm_id));
   }, [harvests, plantings, blocks, farm_id, date, today]);
 
-  const total = (figure) => (ofDay.length || !session ? ofDay : [session]).reduce((sum, one) => sum + one[figure], 0);
+  const total = (figure) => sumOf(ofDay.length || !session ? ofDay : [session], (one) => one[figure]);
   const figures = { harvested, graded: total('graded'), rejected: total('rejected') };
   return { ...figures, left: harvested === null ? null : ungraded(figures) };
 }

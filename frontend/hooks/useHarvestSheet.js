@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber, sumStems } from '../../valueobjects/index.js';
 import { failureText, toast, toastSaved } from '../utils/feedback';
@@ -8,6 +8,7 @@ import { search } from '../utils/search';
 import { useAttention } from './useAttention';
 import { useBedIntervals } from './useBedIntervals';
 import { useDayHarvests } from './useDayHarvests';
+import { useIsMounted } from './useIsMounted';
 import { useKeptSheet } from './useKeptSheet';
 import { useToday } from './useToday';
 import { useWrites } from './useWrites';
@@ -22,6 +23,7 @@ export function useHarvestSheet() {
   const today = useToday();
   const { several } = useWrites();
   const { intervalsOf } = useBedIntervals();
+  const isOpen = useIsMounted();
   const attention = useAttention('harvests');
   const [chosenDate, setDate] = useState(null);
   const [query, setQuery] = useState('');
@@ -46,12 +48,6 @@ export function useHarvestSheet() {
     setTyped((all) => Object.fromEntries(Object.entries(all).map(([id, line]) => [id, { ...line, day: chosen }])));
   }
 
-  const open = useRef(true);
-  useEffect(() => {
-    open.current = true;
-    return () => (open.current = false);
-  }, []);
-
   const type = useCallback(
     (id, text) =>
       setTyped((all) => (text ? { ...all, [id]: { text, day: date, ...readStems(text) } } : without(all, [id]))),
@@ -70,7 +66,12 @@ export function useHarvestSheet() {
     const { text = '', stems = 0, error, shown, refusal } = typed[planting.id] ?? {};
     const recorded = day.byPlanting.get(planting.id);
     return {
-      ...{ planting, text, stems, recorded, block: planting.block, variety: planting.variety },
+      planting,
+      text,
+      stems,
+      recorded,
+      block: planting.block,
+      variety: planting.variety,
       intervals: intervals.get(planting.block_id),
       error: refusal ?? (shown ? t(error) : undefined),
       doubt: stems && !saving ? doubtAbout(stems, planting, recorded) : undefined,
@@ -111,11 +112,18 @@ export function useHarvestSheet() {
     if (saved.length) announce(saved);
     // A refused count is back in its box, and must not wait under Needs attention as well.
     const setAside = results.flatMap(({ entryId }) => entryId ?? []);
-    if (setAside.length && open.current) await attention.discard(setAside);
+    if (setAside.length && isOpen()) await attention.discard(setAside);
   }
 
   return {
-    ...{ today, date, query, setQuery, type, check, save, saving },
+    today,
+    date,
+    query,
+    setQuery,
+    type,
+    check,
+    save,
+    saving,
     setDate: chooseDate,
     hasPlantings: lines.length > 0,
     lines: search(lines, query, wordsOf),

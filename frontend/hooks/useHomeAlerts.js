@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canWrite, compareText, formatDay, formatNumber, oldStems, sumOf } from '../../valueobjects/index.js';
+import { canWrite, formatDay, formatNumber, oldStems, sumOf } from '../../valueobjects/index.js';
+import { leftOpenAmong } from './useGradingSession';
 import { useInterruptedAt } from './useKeptTyping';
 import { useRecords } from './useRecords';
 import { useSession } from './useSession';
@@ -18,9 +19,7 @@ export function useHomeAlerts() {
   const interruptedAt = useInterruptedAt();
   const today = useToday();
   const stock = useRecords('graded-stock');
-  const leftOpen = useRecords('grading-sessions')
-    .filter(({ status, date }) => status === 'open' && date < today)
-    .sort((a, b) => compareText(a.date, b.date));
+  const leftOpen = leftOpenAmong(useRecords('grading-sessions'), today);
 
   const days = company.max_age_days;
   const { short, old } = useMemo(

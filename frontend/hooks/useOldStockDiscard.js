@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fields as f, gradedStockId, Refusal, RESOURCES, stockFigures, sumStems } from '../../valueobjects/index.js';
 import { toast, toastSaved } from '../utils/feedback';
+import { cleanValue } from '../utils/formValues';
 import { useGoBack } from '../utils/navigation';
 import { STOCK_FILTERS } from '../utils/stock';
 import { useNames } from './useNames';
@@ -59,7 +60,7 @@ export function useOldStockDiscard() {
   const byId = new Map(cells.map((cell) => [cell.id, cell]));
   const rows = useFormInput(form).lines.map((line) => {
     const cell = byId.get(gradedStockId(line));
-    const stems = FIELDS.lines.fields.stems.schema.safeParse(line.stems).data ?? 0;
+    const stems = cleanValue(FIELDS.lines.fields.stems, line.stems) ?? 0;
     return { ...cell, stems, short: cell.allocated && stockFigures(cell.on_hand - stems, cell.allocated).short };
   });
   return { form, rows, total: sumStems(rows) };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, toastSaved } from '../utils/feedback';
+import { confirm, confirmDelete, toastSaved } from '../utils/feedback';
 import { useGoBack } from '../utils/navigation';
 import { useAttention } from './useAttention';
 import { useWrites } from './useWrites';
@@ -49,8 +49,7 @@ export function useOrderActions(id) {
   }
 
   async function remove() {
-    const question = { title: t('Delete this order?'), message: t('This cannot be undone.'), action: t('Delete') };
-    if (!(await confirm({ ...question, danger: true }))) return;
+    if (!(await confirmDelete({ title: t('Delete this order?') }))) return;
     toastSaved(await writes.remove('orders', id), t('Deleted.'));
     goBack();
   }

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { gradedStockId, groupBy, isUnshipped, lineAmount, RESOURCES, sumOf } from '../../valueobjects/index.js';
 import { toast } from '../utils/feedback';
+import { cleanValue } from '../utils/formValues';
 import { lastPrices, linesWithin, supplyOf } from '../utils/orders';
 import { useLookup } from './useLookup';
 import { useRecord } from './useRecord';
@@ -13,7 +14,6 @@ import { useToday } from './useToday';
 import { useFormInput } from './useTypedForm';
 
 const FIELDS = RESOURCES.orders.fields;
-const cleanValue = (field, value) => field.schema.safeParse(value).data;
 
 /** A copy leaves its date empty, so that the new one has to be chosen. */
 function startOf(source, today, company) {

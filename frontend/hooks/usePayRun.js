@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatDay, formatNumber, monthEnd, monthStart, sumOf } from '../../valueobjects/index.js';
-import { confirm, toastSaved } from '../utils/feedback';
+import { confirm, confirmDelete, toastSaved } from '../utils/feedback';
 import { htmlDocument } from '../utils/html';
 import { useGoBack } from '../utils/navigation';
 import { sharePdf } from '../utils/share';
@@ -60,17 +60,9 @@ export function usePayRun(id) {
   }
 
   async function remove() {
-    if (
-      await confirm({
-        title: t('Delete this record?'),
-        message: t('This cannot be undone.'),
-        action: t('Delete'),
-        danger: true,
-      })
-    ) {
-      toastSaved(await writes.remove('pay-runs', id), t('Deleted.'));
-      goBack();
-    }
+    if (!(await confirmDelete())) return;
+    toastSaved(await writes.remove('pay-runs', id), t('Deleted.'));
+    goBack();
   }
 
   function sharePayslip({ employee_id, name, days, rate_type, rate, gross, deductions, net }) {

@@ -41,7 +41,14 @@ export function usePlantingYield(planting) {
   const area = plantedArea(planting, block, neighbours, today);
 
   return {
-    ...{ today, range, setRange, harvested, block, area, loading, complete },
+    today,
+    range,
+    setRange,
+    harvested,
+    block,
+    area,
+    loading,
+    complete,
     log: records,
     forecast: isYielding(planting.stage) ? weeklyYield(planting) : 0,
     weeks: weeksIn(from, range.to).map((week) => ({

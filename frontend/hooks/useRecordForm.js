@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldsOf, isSame, monthStart, RESOURCES } from '../../valueobjects/index.js';
-import { confirm, toastSaved } from '../utils/feedback';
+import { confirmDelete, toastSaved } from '../utils/feedback';
 import { fromTyped, readForm, toTyped } from '../utils/formValues';
 import { useGoBack } from '../utils/navigation';
 import { useNames } from './useNames';
@@ -91,14 +91,8 @@ export function useRecordForm(resource, options = {}) {
   });
 
   async function remove(wording) {
-    const question = {
-      title: t('Delete this record?'),
-      message: t('This cannot be undone.'),
-      action: t('Delete'),
-      danger: true,
-    };
-    if (await confirm({ ...question, ...wording }))
-      await form.attempt(() => writes.remove(resource, id), finish(t('Deleted.'), onRemoved));
+    if (!(await confirmDelete(wording))) return;
+    await form.attempt(() => writes.remove(resource, id), finish(t('Deleted.'), onRemoved));
   }
 
   /** Saves what was typed along with it, since the form closes. */

@@ -55,8 +55,20 @@ export function useReportView(name, options = {}) {
   }
 
   return {
-    ...{ title, today, range, figures, columns, rows, totals, totalsRow, note, empty },
-    ...{ loading, offline, answeredAt, exportPdf },
+    title,
+    today,
+    range,
+    figures,
+    columns,
+    rows,
+    totals,
+    totalsRow,
+    note,
+    empty,
+    loading,
+    offline,
+    answeredAt,
+    exportPdf,
     setRange: options.onRange ?? setChosen,
     problem: error && failureText(error),
     hasUnsent: pending > 0,

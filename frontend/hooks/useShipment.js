@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fields as f, isSame, pricedLines, Refusal, RESOURCES, sumOf, sumStems } from '../../valueobjects/index.js';
 import { toastSaved } from '../utils/feedback';
+import { cleanValue } from '../utils/formValues';
 import { cellName } from '../utils/stock';
 import { useNames } from './useNames';
 import { useFormInput, useTypedForm } from './useTypedForm';
@@ -44,7 +45,7 @@ export function useShipment(order, onShipped) {
   const lines = useFormInput(form).lines.map((line) => ({
     ...line,
     name: cellName(line, nameOf),
-    stems: STEMS.schema.safeParse(line.stems).data ?? 0,
+    stems: cleanValue(STEMS, line.stems) ?? 0,
   }));
   const total = sumOf(pricedLines({ lines, currency: order.currency }), ({ amount }) => amount);
   return { form, lines, stems: sumStems(lines), total };

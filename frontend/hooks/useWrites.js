@@ -1,6 +1,7 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { attachPhoto, saveWrites } from '../offline/writes.js';
 import { engine } from './engine';
+import { useIsMounted } from './useIsMounted';
 
 /**
  * Saves on the tablet and sends. Each call resolves `{ record, pending, warnings }` or throws a Refusal, in which case
@@ -10,18 +11,12 @@ import { engine } from './engine';
  * `several([{ resource, action, id?, input? }], options)` checks and queues all or none, and resolves an array. An
  * `action` is `create`, `update`, `delete` or an action's name; a thrown Refusal has the `index` of its write. If the
  * server stores some and refuses others, it resolves: the refused ones carry `refusal` and wait under Needs attention.
- *
- * `newId()` gives an id ahead, for a write that refers to another in the same call.
  */
 export function useWrites() {
-  const mounted = useRef(false);
-  useEffect(() => {
-    mounted.current = true;
-    return () => (mounted.current = false);
-  }, []);
+  const isOpen = useIsMounted();
 
   return useMemo(() => {
-    const several = (writes, { wait } = {}) => saveWrites(engine.user, writes, { wait, isOpen: () => mounted.current });
+    const several = (writes, { wait } = {}) => saveWrites(engine.user, writes, { wait, isOpen });
     const one = async (write, { seenAt, wait } = {}) => (await several([{ ...write, seenAt }], { wait }))[0];
     return {
       create: (resource, input, options) => one({ resource, action: 'create', input }, options),
@@ -30,7 +25,6 @@ export function useWrites() {
       act: (resource, id, action, input, options) => one({ resource, action, id, input }, options),
       several,
       attachPhoto: (observationId, uri) => attachPhoto(engine.user, observationId, uri),
-      newId: engine.newId,
     };
-  }, []);
+  }, [isOpen]);
 }

@@ -34,6 +34,16 @@ export function confirm(question) {
   });
 }
 
+/** The question before a delete. `wording` replaces any of its parts. */
+export const confirmDelete = (wording) =>
+  confirm({
+    title: i18n.t('Delete this record?'),
+    message: i18n.t('This cannot be undone.'),
+    action: i18n.t('Delete'),
+    danger: true,
+    ...wording,
+  });
+
 /** A green toast goes by itself; an amber or red one stays until it is dismissed. */
 export const toast = (text, tone = 'green') => change({ toast: { text, tone } });
 

@@ -38,6 +38,9 @@ export function fromTyped(fields, typed, errors = {}, prefix = '') {
   });
 }
 
+/** A value as its field takes it, or undefined while it is not yet a valid one. */
+export const cleanValue = (field, value) => field.schema.safeParse(value).data;
+
 /** @returns {{ input?: object, errors: Record<string, string> }} the clean input, or a message for each bad path */
 export function readForm(fields, typed) {
   const errors = {};

@@ -160,6 +160,9 @@ export function movedStock(stock, change) {
   return { ...stock, ...figures, by_age: splitByAge([...stock.by_age, ...intake], figures.on_hand) };
 }
 
+/** Whether stems that were graded on `date` are past the company's limit. */
+export const isOld = (date, today, maxAgeDays) => daysBetween(date, today) > maxAgeDays;
+
 /** The stems on hand that are older than the company allows. */
 export const oldStems = (stock, today, maxAgeDays) =>
-  sumStems(stock.by_age.filter(({ date }) => daysBetween(date, today) > maxAgeDays));
+  sumStems(stock.by_age.filter(({ date }) => isOld(date, today, maxAgeDays)));

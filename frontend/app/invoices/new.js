@@ -1,28 +1,17 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { formatDay, formatMoney, lineAmount, plusDays, pricedLines, RESOURCES } from '../../../valueobjects/index.js';
+import { formatDay, formatMoney, pricedLines } from '../../../valueobjects/index.js';
 import { Card, Details, FormScreen, NoRecordScreen } from '../../components';
 import { OrderLines } from '../../components/orders/OrderLines';
+import { useInvoiceForm } from '../../hooks/useInvoiceForm';
 import { useRecordState } from '../../hooks/useRecord';
-import { useRecordForm } from '../../hooks/useRecordForm';
 import { useSession } from '../../hooks/useSession';
-import { useFormInput } from '../../hooks/useTypedForm';
-
-const FIELDS = RESOURCES.invoices.fields;
 
 function NewInvoice({ order }) {
   const { t } = useTranslation();
   const { company } = useSession();
   const { currency, total } = order;
-  const form = useRecordForm('invoices', {
-    initial: { order_id: order.id },
-    only: ['order_id', 'issued_on', ...(currency === company.currency ? [] : ['rate'])],
-    onSaved: ({ record }) => router.replace(`/invoices/${record.id}`),
-  });
-  const input = useFormInput(form);
-  const rate = FIELDS.rate.schema.safeParse(input.rate).data;
-  const issuedOn = FIELDS.issued_on.schema.safeParse(input.issued_on).data;
-  const customer = form.find('customers', order.customer_id);
+  const { form, customer, dueOn, revenue } = useInvoiceForm(order);
   const ui = {
     order_id: { hidden: true },
     rate: {
@@ -34,8 +23,8 @@ function NewInvoice({ order }) {
     [t('Customer'), customer?.name],
     [t('Shipped on'), order.shipped_on && formatDay(order.shipped_on)],
     [t('Airway bill'), order.awb],
-    [t('Due on'), issuedOn && customer && formatDay(plusDays(issuedOn, customer.terms_days))],
-    [t('Counts as revenue'), rate && formatMoney(lineAmount(total, rate, company.currency), company.currency)],
+    [t('Due on'), dueOn && formatDay(dueOn)],
+    typeof revenue === 'number' && [t('Counts as revenue'), formatMoney(revenue, company.currency)],
   ];
   return (
     <FormScreen form={form} ui={ui} title={t('Add invoice')} submitTitle={t('Create invoice')}>

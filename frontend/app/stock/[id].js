@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { daysBetween, formatDay, formatNumber } from '../../../valueobjects/index.js';
+import { daysBetween, formatDay, formatNumber, isOld } from '../../../valueobjects/index.js';
 import {
   AlertStrip,
   Button,
@@ -48,7 +48,7 @@ function Ages({ cell }) {
       {cell.by_age.length === 0 && <Empty icon="snow" hint={t('No stems are on hand.')} />}
       {cell.by_age.map(({ date, stems }) => {
         const age = daysBetween(date, today);
-        const tags = age > company.max_age_days && <Tag tone="amber" label={t('Old')} />;
+        const tags = isOld(date, today, company.max_age_days) && <Tag tone="amber" label={t('Old')} />;
         return (
           <ListRow key={date} title={ageText(age)} subtitle={formatDay(date)} value={formatNumber(stems)} tags={tags} />
         );

@@ -5,11 +5,12 @@ import { FormScreen, SuggestingInput } from '../../../components';
 import { useCategories } from '../../../hooks/useFinance';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSession } from '../../../hooks/useSession';
+import { cleanValue } from '../../../utils/formValues';
 
 export default function BudgetScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
-  const month = RESOURCES.budgets.fields.month.schema.safeParse(params.month).data;
+  const month = cleanValue(RESOURCES.budgets.fields.month, params.month);
   const form = useRecordForm('budgets', { id: params.id, initial: month && { month } });
   const ui = {
     category: { control: SuggestingInput, suggestions: useCategories(), full: true },
