@@ -1,30 +1,16 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { formatDay, formatNumber, formatPercent } from '../../../valueobjects/index.js';
-import {
-  AlertStrip,
-  Button,
-  Chips,
-  Empty,
-  Figure,
-  Grid,
-  IconButton,
-  Loading,
-  NoRecordScreen,
-  PendingMark,
-  Row,
-  Screen,
-  space,
-  Tabs,
-  useLayout,
-} from '../../components';
+import { formatDay } from '../../../valueobjects/index.js';
+import { Button, Chips, Empty, NoRecordScreen, Row, Screen, space, Tabs, useLayout } from '../../components';
+import { ClosedSession } from '../../components/grading/ClosedSession';
 import { BunchSizeDialog, EntryDialog } from '../../components/grading/Dialogs';
 import { AllEntries } from '../../components/grading/Entries';
 import { RunningLine } from '../../components/grading/RunningLine';
-import { SessionAlerts } from '../../components/grading/SessionAlerts';
+import { OffColour, SessionAlerts } from '../../components/grading/SessionAlerts';
 import { RejectsByReason, SessionGrid } from '../../components/grading/SessionGrid';
+import { SessionsButton } from '../../components/grading/SessionsButton';
 import { Workbench } from '../../components/grading/Workbench';
 import { useRefusedRows, useRowActions, useSessionActions } from '../../hooks/useGradingActions';
 import { useGradingChoices } from '../../hooks/useGradingChoices';
@@ -40,14 +26,6 @@ const CorrectEntry = ({ onClose, ...options }) => (
 
 const ChangeBunchSize = ({ choices, onClose }) => (
   <BunchSizeDialog form={useBunchSizeForm(choices, onClose)} onClose={onClose} />
-);
-
-const SessionsButton = () => (
-  <IconButton
-    icon="calendar-outline"
-    label={useTranslation().t('All sessions')}
-    onPress={() => router.navigate('/grading/sessions')}
-  />
 );
 
 function OpenSession({ session, day, actions }) {
@@ -144,69 +122,9 @@ function OpenSession({ session, day, actions }) {
   );
 }
 
-function OffColour({ stems, onPress }) {
-  const { t } = useTranslation();
-  if (!stems) return null;
-  return (
-    <AlertStrip
-      tone="amber"
-      text={t('{{stems}} of the graded stems are off colour.', { stems: formatNumber(stems) })}
-      onPress={onPress}
-    />
-  );
-}
-
-function ClosedSession({ session, day, nextBatch, actions }) {
-  const { t } = useTranslation();
-  const can = useCan();
-  const names = useNames();
-  const rows = useClosedSessionRows(session);
-  return (
-    <ScrollView contentContainerStyle={styles.stack}>
-      <Row gap={space.sm}>
-        <AlertStrip tone="muted" text={t('This session is closed, and its entries are locked.')} style={styles.running}>
-          {session.pending && <PendingMark />}
-        </AlertStrip>
-        <SessionsButton />
-        {can('grading-sessions', 'reopen') && (
-          <Button kind="secondary" icon="lock-open" title={t('Reopen')} onPress={actions.reopen} />
-        )}
-        {can('grading-sessions', 'create') && nextBatch && (
-          <Button
-            icon="add"
-            title={t('Open batch {{batch}}', { batch: nextBatch })}
-            onPress={() => actions.openBatch(nextBatch)}
-          />
-        )}
-      </Row>
-      <Grid>
-        <Figure label={t('Graded')} value={session.graded} />
-        <Figure label={t('Rejected')} value={session.rejected} tone="red" />
-        <Figure label={t('Grade-out')} value={formatPercent(session.grade_out_pct)} tone="green" />
-        <Figure label={t('Reject %')} value={formatPercent(session.reject_pct)} tone="red" />
-        {day.left !== null && (
-          <Figure
-            label={t('Ungraded that day')}
-            value={day.left}
-            tone="muted"
-            note={t('of {{stems}} cut', { stems: formatNumber(day.harvested) })}
-          />
-        )}
-      </Grid>
-      {rows.complete ? (
-        <>
-          <OffColour stems={rows.offColour} />
-          <SessionGrid rows={rows} names={names} />
-          <RejectsByReason rows={rows} names={names} />
-        </>
-      ) : rows.loading ? (
-        <Loading />
-      ) : (
-        <Empty icon="cloud-offline-outline" hint={t('The entries of an older session need a connection.')} />
-      )}
-    </ScrollView>
-  );
-}
+const Closed = (props) => (
+  <ClosedSession {...props} rows={useClosedSessionRows(props.session)} names={useNames()} can={useCan()} />
+);
 
 /** Today's session, or as `/grading/<id>`, any other. */
 export default function GradingScreen() {
@@ -223,7 +141,7 @@ export default function GradingScreen() {
       </Screen>
     );
   }
-  const Session = session.status === 'open' ? OpenSession : ClosedSession;
+  const Session = session.status === 'open' ? OpenSession : Closed;
   return (
     <Screen
       title={t('Grading {{date}} · batch {{batch}}', { date: formatDay(session.date), batch: session.batch })}

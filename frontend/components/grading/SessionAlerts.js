@@ -36,3 +36,15 @@ export function SessionAlerts({ refused: { late, others, moveLate }, leftOpen: [
     </>
   );
 }
+
+export function OffColour({ stems, onPress }) {
+  const { t } = useTranslation();
+  if (!stems) return null;
+  return (
+    <AlertStrip
+      tone="amber"
+      text={t('{{stems}} of the graded stems are off colour.', { stems: formatNumber(stems) })}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../Button';
+
+export function SessionsButton() {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="calendar-outline"
+      label={t('All sessions')}
+      onPress={() => router.navigate('/grading/sessions')}
+    />
+  );
+}
