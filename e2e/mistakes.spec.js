@@ -1,6 +1,6 @@
 import { plusDays } from '../valueobjects/index.js';
 import { enterLine, tab } from './support/grading.js';
-import { plant } from './support/growing.js';
+import { grade, plant } from './support/growing.js';
 import {
   button,
   byId,
@@ -269,4 +269,18 @@ test('Given a queue that a wrong role had refused, when the role is put back, th
   await admin.update('users', id, { role: 'grader' });
   await button(page, 'Try again').click();
   await expect.poll(() => admin.list('grading-sessions')).toMatchObject([{ graded: 60 }]);
+});
+
+test("Given two graders, when one taps Undo just after the other's line, then it takes their own", async ({
+  page,
+  admin,
+}) => {
+  const { variety_id } = await plant(admin, 'A', 'Rhodos');
+  await signIn(page, await admin.invite('grader'), '/grading');
+  await enterLine(page, 5, '50 cm');
+  await grade(admin, variety_id, { graded: 200 });
+  await expect(byId(page, 'day:graded')).toHaveText('250');
+  await button(page, 'Undo').click();
+  await expect(byId(page, 'day:graded')).toHaveText('200');
+  await expect(button(page, 'Undo')).toHaveCount(0);
 });

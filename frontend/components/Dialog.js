@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
-import { DOUBLE_TAP_MS } from '../utils/secondTap';
+import { isSecondTap } from '../utils/secondTap';
 import { TitleBar } from './Card';
 import { radius, space, useLayout } from './theme';
 
@@ -12,8 +11,7 @@ import { radius, space, useLayout } from './theme';
 export function Dialog({ title, tone, onClose, actions, scroll = true, width = 560, children }) {
   const layout = useLayout();
   // The second half of the double tap that opened it lands on the backdrop.
-  const [openedAt] = useState(Date.now);
-  const dismiss = () => Date.now() - openedAt > DOUBLE_TAP_MS && onClose?.();
+  const dismiss = (press) => isSecondTap(press?.nativeEvent ?? {}) || onClose?.();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="height" pointerEvents="box-none" style={styles.fill}>

@@ -12,8 +12,8 @@ const AT_ONCE = { wait: false };
 
 export const resourceOfRow = (row) => (row.reason_id ? 'reject-counts' : 'grade-counts');
 
-/** What a grader does to the rows of an open session. None of it waits for the server. */
-export function useRowActions({ id, farm_id, date, batch, unopened }) {
+/** What a grader does to the rows of an open session. None of it waits for the server. `onAdd` gets a new row's id. */
+export function useRowActions({ id, farm_id, date, batch, unopened }, onAdd) {
   const writes = useWrites();
   const reasons = useRecords('reject-reasons');
   const offColourReason = reasons.find(({ label }) => nameKey(label) === nameKey(OFF_COLOUR_REASON))?.id;
@@ -22,11 +22,11 @@ export function useRowActions({ id, farm_id, date, batch, unopened }) {
     const opening = unopened ? [{ resource: SESSIONS, action: 'create', input: { farm_id, date, batch } }] : [];
     return {
       offColourReason,
-      add: (row) =>
-        writes.several(
-          [...opening, { resource: resourceOfRow(row), action: 'create', input: { ...row, session_id: id } }],
-          AT_ONCE,
-        ),
+      add(row) {
+        const input = { ...row, id: writes.newId(), session_id: id };
+        onAdd(input.id);
+        return writes.several([...opening, { resource: resourceOfRow(row), action: 'create', input }], AT_ONCE);
+      },
       undo: (row) => writes.remove(resourceOfRow(row), row.id, AT_ONCE),
       /** The reject keeps the count's id, so it is stored only if the count goes, and only once. */
       turnIntoReject: ({ id: rowId, variety_id, stems }, reason_id) =>
@@ -43,7 +43,7 @@ export function useRowActions({ id, farm_id, date, batch, unopened }) {
           AT_ONCE,
         ),
     };
-  }, [writes, offColourReason, id, farm_id, date, batch, unopened]);
+  }, [writes, onAdd, offColourReason, id, farm_id, date, batch, unopened]);
 }
 
 /** Closing, reopening and moving on. `isToday` is whether the screen follows today's session by itself. */

@@ -29,7 +29,8 @@ export function useRemembered(name, initial) {
   }, [key]);
 
   const remember = useCallback(
-    (next) => {
+    (change) => {
+      const next = typeof change === 'function' ? change(choices.get(key)) : change;
       show(key, next);
       AsyncStorage.setItem(key, JSON.stringify(next)).catch(carryOn);
     },

@@ -1,4 +1,4 @@
-export const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 400;
 const FINGER_DP = 24;
 
 let last = { timestamp: -Infinity };

@@ -28,10 +28,7 @@ jest.mock('expo-secure-store', () => {
 });
 
 // Testing Library makes every press on one spot, where two in a row would be a double tap.
-jest.mock('../../utils/secondTap', () => ({
-  ...jest.requireActual('../../utils/secondTap'),
-  isSecondTap: () => false,
-}));
+jest.mock('../../utils/secondTap', () => ({ isSecondTap: () => false }));
 
 // The icon font would load after a test has ended.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');

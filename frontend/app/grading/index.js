@@ -17,6 +17,7 @@ import { useGradingChoices } from '../../hooks/useGradingChoices';
 import { useBunchSizeForm, useEntryForm } from '../../hooks/useGradingForms';
 import { useGradingSession } from '../../hooks/useGradingSession';
 import { useNames } from '../../hooks/useNames';
+import { useOwnLines } from '../../hooks/useOwnLines';
 import { useCan } from '../../hooks/useRecordList';
 import { useClosedSessionRows, useOpenSessionRows } from '../../hooks/useSessionRows';
 
@@ -35,7 +36,8 @@ function OpenSession({ session, day, actions }) {
   const names = useNames();
   const rows = useOpenSessionRows(session);
   const choices = useGradingChoices(session);
-  const rowActions = useRowActions(session);
+  const lines = useOwnLines(session.id, rows.entries);
+  const rowActions = useRowActions(session, lines.note);
   const mayGrade = can('grade-counts');
   const [chosenTab, setTab] = useState('grade');
   const tab = mayGrade || chosenTab === 'entries' ? chosenTab : 'grid';
@@ -87,6 +89,7 @@ function OpenSession({ session, day, actions }) {
           rejects={tab === 'rejects'}
           choices={choices}
           rows={rows}
+          entries={lines.own}
           nameOf={names.nameOf}
           canSetUp={can('varieties')}
           onAdd={rowActions.add}

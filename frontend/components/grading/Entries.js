@@ -1,8 +1,7 @@
-import { memo, useCallback, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../valueobjects/index.js';
-import { toastFailure } from '../../utils/feedback';
 import { dotted } from '../../utils/words';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -15,8 +14,6 @@ import { Text } from '../Text';
 import { colors, space } from '../theme';
 
 const LAST_ENTRIES = 10;
-// After an Undo the next row slides under the finger, where the second half of a double tap would take it too.
-const DOUBLE_TAP_MS = 500;
 
 const isOffColour = (row) => row.colour_ok === false;
 const whatOf = (row, nameOf) =>
@@ -57,22 +54,13 @@ const Entry = memo(function Entry({ row, nameOf, onOpen, onUndo, onReject }) {
 });
 
 /** The last few lines, each one tap from being undone or corrected. */
-export function LastEntries({ entries, onUndo, style, ...props }) {
+export function LastEntries({ entries, style, ...props }) {
   const { t } = useTranslation();
-  const lastUndo = useRef(0);
-  const undoOnce = useCallback(
-    (row) => {
-      if (Date.now() - lastUndo.current < DOUBLE_TAP_MS) return;
-      lastUndo.current = Date.now();
-      onUndo(row).catch(toastFailure);
-    },
-    [onUndo],
-  );
   return (
     <Card flush title={t('Last entries')} style={style}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
         {entries.slice(0, LAST_ENTRIES).map((row) => (
-          <Entry key={row.id} row={row} onUndo={undoOnce} {...props} />
+          <Entry key={row.id} row={row} {...props} />
         ))}
         {entries.length === 0 && <Empty icon="keypad-outline" hint={t('Each line appears here as you enter it.')} />}
       </ScrollView>

@@ -50,7 +50,7 @@ export function Workbench({ rejects, choices, rows, onAdd, onBunchSize, canSetUp
       style={!phone && styles.fill}
     />
   );
-  const entries = (style) => <LastEntries entries={rows.entries} style={style} {...entryProps} />;
+  const entries = (style) => <LastEntries style={style} {...entryProps} />;
 
   if (phone) {
     return (
