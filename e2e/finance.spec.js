@@ -1,3 +1,4 @@
+import { monthStart } from '../valueobjects/index.js';
 import { tab } from './support/grading.js';
 import { button, byId, dialog, expect, field, fill, row, signIn, synced, test, text } from './support/index.js';
 
@@ -36,8 +37,85 @@ test('Check 9: 20 days at 500 less 1,000 is 9,000 net, and paying adds that Payr
   await page.goto('/finance');
   await expect(row(page, 'Payroll')).toContainText('KES 9,000.00');
   await row(page, 'Payroll').click();
+  await expect(byId(page, 'detail:Status')).toHaveText('StatusPaid');
+  const expenses = await admin.list('expenses');
+  expect(expenses).toMatchObject([{ category: 'Payroll', amount: 9000 }]);
+  await page.goto(`/finance/expenses/${expenses[0].id}`);
   await expect(text(page, 'This expense comes from a paid pay run')).toBeVisible();
   await expect(button(page, 'Save')).toHaveCount(0);
+});
+
+async function draftRun(admin, workers) {
+  const lines = [];
+  for (let number = 1; number <= workers; number += 1) {
+    const { id } = await admin.create('employees', { name: `Worker ${number}`, rate_type: 'daily', rate: 500 });
+    lines.push({ employee_id: id, days: 1 });
+  }
+  return admin.create('pay-runs', {
+    farm_id: admin.farm.id,
+    period_start: admin.today,
+    period_end: admin.today,
+    lines,
+  });
+}
+
+test('Given a run of three workers, when it is paid offline, then Expenses has one Payroll row before and after the sync', async ({
+  page,
+  context,
+  admin,
+}) => {
+  const run = await draftRun(admin, 3);
+  await admin.act('pay-runs', run.id, 'approve');
+  await signIn(page, await admin.invite('finance'), `/payroll/runs/${run.id}`);
+  await button(page, 'Mark as paid').click();
+  await context.setOffline(true);
+  await button(dialog(page), 'Mark as paid').click();
+  await expect(byId(page, 'detail:Status')).toContainText('Paid');
+  await button(page, 'Home').click();
+  await button(page, 'Finance').click();
+  await expect(row(page, 'Payroll')).toContainText(/Pending.*3 employees.*KES 1,500.00/);
+  await expect(text(page, 'Older ones need a connection.')).toBeVisible();
+
+  await context.setOffline(false);
+  await synced(page);
+  await expect(row(page, 'Payroll')).toHaveCount(1);
+  await expect(row(page, 'Payroll')).toContainText(/^Payroll\d.*3 employees.*KES 1,500.00/);
+});
+
+test('Given a long pay run, when a line far down is refused, then that line comes into sight', async ({
+  page,
+  admin,
+}) => {
+  const run = await draftRun(admin, 12);
+  await signIn(page, await admin.invite('finance'), `/payroll/runs/${run.id}/edit`);
+  await fill(byId(page, 'line:11'), { Deductions: 501 });
+  await fill(byId(page, 'line:0'), { Deductions: 1 });
+  await button(page, 'Save').click();
+
+  await expect(text(page, 'Deductions cannot be more than the gross pay.')).toBeInViewport();
+});
+
+test('Given a budget seen online, when an expense waits offline, then the budget says what its figure leaves out', async ({
+  page,
+  context,
+  admin,
+}) => {
+  await admin.create('budgets', { category: 'Fuel', month: monthStart(admin.today), amount: 1000 });
+  await admin.create('expenses', { farm_id: admin.farm.id, category: 'Fuel', amount: 400 });
+  await signIn(page, await admin.invite('finance'), '/finance');
+  await tab(page, 'Budgets').click();
+  await expect(row(page, 'Fuel')).toContainText('Spent KES 400.00');
+
+  await context.setOffline(true);
+  await tab(page, 'Expenses').click();
+  await button(page, 'Add expense').click();
+  await fill(page, { Category: 'Fuel', Amount: 700 });
+  await button(page, 'Save').click();
+  await tab(page, 'Budgets').click();
+  await expect(text(page, /These figures are from .* still wait on this tablet are not counted/)).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(row(page, 'Fuel')).toContainText(/Over budget.*Spent KES 1,100.00/, { timeout: 30_000 });
 });
 
 test('Given a draft run, when a second is made for the same worker, then it is refused until the first is deleted', async ({

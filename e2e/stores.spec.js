@@ -1,3 +1,4 @@
+import { tab } from './support/grading.js';
 import { button, byId, dialog, expect, field, fill, pick, row, signIn, synced, test, text } from './support/index.js';
 
 const inStore = (page) => byId(page, 'figure:In store');
@@ -47,11 +48,11 @@ test('Given 10 kg, when some is issued and the rest is counted, then the movemen
   await expect(dialog(page)).toContainText('Urea: 10.5 needed, 10 available, short by 0.5');
   await fill(dialog(page), { Quantity: '2.3' });
   await button(dialog(page), 'Issue').click();
-  await expect(row(page, 'Issued')).toContainText(/Pending.*-2.3 kg/);
+  await expect(row(page, 'Issued')).toContainText(/Pending.*−2.3 kg/);
   await expect(inStore(page)).toContainText('7.7 kg');
 
   await inDialog(page, 'Adjust', { 'Counted quantity': '7.5' });
-  await expect(dialog(page)).toContainText(/Fill this in.*The stock changes by -0.2 kg/);
+  await expect(dialog(page)).toContainText(/Fill this in.*The stock changes by −0.2 kg/);
   await fill(dialog(page), { Reason: 'Spilt' });
   await button(dialog(page), 'Adjust').click();
   await expect(inStore(page)).toContainText('7.5 kg');
@@ -79,7 +80,7 @@ test('Given no purchase order, when one is raised, sent and received in two part
   await button(page, 'Save').click();
   await pick(page, 'Supplier', 'Lake Agro');
   await fill(page, { Quantity: '50', 'Unit price': '120.50' });
-  await expect(byId(page, 'figure:Total')).toContainText('KES 6,025.00');
+  await expect(byId(page, 'purchase-total')).toContainText('KES 6,025.00');
   await button(page, 'Save').click();
   await expect(status(page)).toHaveText('StatusDraft');
 
@@ -129,14 +130,13 @@ test('Given two drafts, when one is cancelled and one deleted, then the list sho
     });
   }
   await signIn(page, await admin.invite('store'), '/stores');
-  await button(page, 'Suppliers').click();
+  await tab(page, 'Suppliers').click();
   await row(page, 'Lake Agro').click();
   await fill(page, { Contact: 'Front desk' });
   await button(page, 'Save').click();
   await expect(row(page, 'Lake Agro')).toContainText('Front desk');
-  await button(page, 'Back').click();
 
-  await button(page, 'Purchase orders').click();
+  await tab(page, 'Purchase orders').click();
   await row(page, 'KES 100.00').click();
   await inDialog(page, 'Cancel purchase order');
   await expect(status(page)).toHaveText('StatusCancelled');
@@ -152,4 +152,33 @@ test('Given two drafts, when one is cancelled and one deleted, then the list sho
   await signIn(other, await admin.invite('grader'), `/stores/${item.id}`);
   await expect(inStore(other)).toContainText('0 kg');
   await expect(button(other, 'Issue')).toHaveCount(0);
+});
+
+test('Given no connection, when a delivery is received, then it is among the movements as pending, and once when synced', async ({
+  page,
+  context,
+  admin,
+}) => {
+  const item = await admin.create('items', { name: 'Urea', unit: 'kg' });
+  const supplier = await admin.create('suppliers', { name: 'Lake Agro' });
+  const order = await admin.create('purchase-orders', {
+    supplier_id: supplier.id,
+    lines: [{ item_id: item.id, qty: 50, unit_price: 100 }],
+  });
+  await admin.act('purchase-orders', order.id, 'send');
+  await signIn(page, await admin.invite('store'), `/stores/${item.id}`);
+  await expect(text(page, 'No movements yet.')).toBeVisible();
+
+  await context.setOffline(true);
+  await button(page, 'Receive').click();
+  await inDialog(page, 'Receive delivery', { Quantity: '20' }, 'Receive');
+  await expect(status(page)).toContainText('Partly received');
+  await button(page, 'Back').click();
+  await expect(row(page, 'Received')).toContainText(/Pending.*\+20 kg/);
+
+  await context.setOffline(false);
+  await synced(page);
+  await expect(row(page, 'Received')).toHaveCount(1);
+  await expect(row(page, 'Received')).not.toContainText('Pending');
+  await expect(inStore(page)).toContainText('20 kg');
 });

@@ -29,23 +29,24 @@ import { wordFor } from '../utils/words';
 // Home stays mounted under every other screen. Each part follows its own data, so a count renders no buttons again.
 
 function Alerts() {
-  return useHomeAlerts().map(({ text, path }) => (
-    <AlertStrip key={path} text={text} onPress={() => router.navigate(path)} />
+  const alerts = useHomeAlerts().map(({ text, path }) => (
+    <AlertStrip key={path} text={text} onPress={() => router.navigate(path)} style={styles.alert} />
   ));
+  return alerts.length > 0 && <Grid min={360}>{alerts}</Grid>;
 }
 
-function Cards() {
+function Cards({ besideSteps }) {
   const { ready } = useSyncState();
   const { phone, wide } = useLayout();
-  const [stems, farm] = useDashboard();
+  const [core, farm] = useDashboard();
   const figure = ({ path, value, ...card }) => (
     <Figure key={path} {...card} value={ready ? value : null} onPress={() => router.navigate(path)} />
   );
-  if (!wide) return <Grid min={phone ? 150 : 200}>{[...stems, ...farm].map(figure)}</Grid>;
+  if (phone) return <Grid>{[...core, ...farm].map(figure)}</Grid>;
   return (
     <Column>
-      <Grid>{stems.map(figure)}</Grid>
-      <Grid min={170}>{farm.map(figure)}</Grid>
+      <Grid min={besideSteps && wide ? 220 : 170}>{core.map(figure)}</Grid>
+      <Grid>{farm.map(figure)}</Grid>
     </Column>
   );
 }
@@ -65,7 +66,7 @@ function Overview() {
         </Card>
       )}
       {steps.length > 0 && <FirstSteps steps={steps} onOpen={router.navigate} />}
-      <Cards />
+      <Cards besideSteps={needsFarm || steps.length > 0} />
     </Split>
   );
 }
@@ -90,4 +91,4 @@ export default function Home() {
   );
 }
 
-const styles = StyleSheet.create({ account: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ alert: { flexGrow: 1 }, account: { justifyContent: 'space-between' } });

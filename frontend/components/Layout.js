@@ -13,7 +13,7 @@ export function Row({ gap = space.md, style, ...props }) {
 }
 
 /** Equal cells that fill each line, none narrower than `min` dp: for figure tiles, cards and buttons. */
-export function Grid({ min = 150, gap = space.md, children, style }) {
+export function Grid({ min = 140, gap = space.md, children, style }) {
   return (
     <View style={[styles.grid, { gap }, style]}>
       {Children.toArray(children).map((child) => (

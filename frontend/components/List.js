@@ -1,10 +1,13 @@
 import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { failureText } from '../utils/feedback';
 import { search } from '../utils/search';
+import { AlertStrip } from './AlertStrip';
 import { Button } from './Button';
 import { Empty, Loading } from './Empty';
 import { SearchBox } from './Input';
+import { Row } from './Layout';
 import { ListRow } from './ListRow';
 import { LIST_WINDOW, listSurface, space } from './theme';
 
@@ -33,12 +36,12 @@ function useFound(records, row, query) {
 
 /**
  * A searchable list that fills a `Screen scroll={false}`. `row(record)` gives the props of its `ListRow`, whose title,
- * subtitle and `keywords` are searched. `more`, `loadMore`, `loading` and `offline` are those of `useHistory`;
- * a search goes on through the older pages until it has a screenful.
+ * subtitle and `keywords` are searched. `filters` stand before the search box, and `note` above the rows. The rest of
+ * the props are those of `useHistory`: a search goes on through the older pages until it has a screenful.
  */
-export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filters, ...history }) {
-  const { more, loadMore, loading, offline } = history;
+export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filters, note, ...history }) {
   const { t } = useTranslation();
+  const { more, loadMore, loading, offline, error } = history;
   const [query, setQuery] = useState('');
   const found = useFound(records, row, query);
   const searchesOn = Boolean(query) && more && !offline && found.length < SCREENFUL;
@@ -49,11 +52,22 @@ export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filte
   const unmatched = offline
     ? t('Nothing on this tablet matches. Older ones need a connection.')
     : t('Nothing matches. Try fewer letters.');
-  const nothing = query ? <Empty icon="search" hint={unmatched} /> : <Empty icon={icon} hint={empty} />;
+  const nothing = query ? (
+    <Empty icon="search" hint={unmatched} />
+  ) : offline || error ? null : (
+    <Empty icon={icon} hint={empty} />
+  );
   return (
     <View style={styles.list}>
-      <SearchBox value={query} onChange={setQuery} />
-      {filters}
+      <Row>
+        {filters}
+        <SearchBox value={query} onChange={setQuery} style={styles.search} />
+      </Row>
+      {note}
+      {error && <AlertStrip text={failureText(error)} />}
+      {offline && (found.length > 0 || !query) && (
+        <AlertStrip tone="muted" icon="cloud-offline-outline" text={t('Older ones need a connection.')} />
+      )}
       <FlatList
         style={listSurface}
         contentContainerStyle={styles.grow}
@@ -75,5 +89,6 @@ export function List({ records, row, onOpen, empty, icon, onAdd, addTitle, filte
 
 const styles = StyleSheet.create({
   list: { flex: 1, gap: space.md },
+  search: { flexGrow: 1, flexBasis: 200 },
   grow: { flexGrow: 1 },
 });

@@ -4,35 +4,43 @@ import { Row } from './Layout';
 import { PendingMark, StatusTag } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { colors, space } from './theme';
+import { colors, space, useLayout } from './theme';
 
-/** A two-line row. `value` stands at its right, `tags` beside its title, and `right` holds a control of its own. */
+/**
+ * A two-line row. `value` stands at its right, `tags` beside its title, and `right` holds a control of its own.
+ * On a phone the subtitle runs under the value, which would leave it no room.
+ */
 export function ListRow({ icon, title, subtitle, value, status, pending, tags, right, onPress }) {
+  const { phone } = useLayout();
   const Frame = onPress ? Tap : View;
+  const amount = value !== undefined && (
+    <Text variant="strong" style={styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <View testID="row" style={styles.line}>
-      <Frame onPress={onPress} style={styles.row}>
+      <Frame onPress={onPress} style={[styles.row, phone && styles.tight]}>
         {icon && <Icon name={icon} size={26} />}
         <View style={styles.words}>
-          <Row gap={space.sm} style={styles.head}>
-            <Text variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            {status && <StatusTag status={status} />}
-            {tags}
-            {pending && <PendingMark />}
-          </Row>
+          <View style={styles.top}>
+            <Row gap={space.sm} style={styles.head}>
+              <Text variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              {status && <StatusTag status={status} />}
+              {tags}
+              {pending && <PendingMark />}
+            </Row>
+            {phone && amount}
+          </View>
           {subtitle ? (
             <Text variant="small" tone="muted" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}
         </View>
-        {value !== undefined && (
-          <Text variant="strong" style={styles.value}>
-            {value}
-          </Text>
-        )}
+        {!phone && amount}
         {onPress && <Icon name="chevron-forward" color={colors.muted} />}
       </Frame>
       {right ? <View style={styles.right}>{right}</View> : null}
@@ -52,8 +60,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1, gap: 2 },
-  head: { rowGap: 2 },
+  tight: { gap: space.sm, paddingHorizontal: space.md },
+  top: { flexDirection: 'row', gap: space.sm },
+  head: { flex: 1, rowGap: 2 },
   title: { flexShrink: 1 },
-  value: { maxWidth: '45%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '60%', textAlign: 'right', fontVariant: ['tabular-nums'] },
   right: { paddingRight: space.sm },
 });

@@ -38,7 +38,7 @@ function useProfitCard(today) {
 /**
  * The home screen's cards, from the tablet's own rows, so that queued entries count at once.
  * @returns {{ label: string, value: number|string|null, path: string, tone?: string, note?: string,
- *   pending?: boolean }[][]} today's stems, and the rest of the farm
+ *   pending?: boolean }[][]} the core job, and the rest of the farm
  */
 export function useDashboard() {
   const { t } = useTranslation();
@@ -63,11 +63,11 @@ export function useDashboard() {
       card(t('Harvested today'), '/harvest', harvests, sumStems(harvests)),
       card(t('Graded today'), '/grading', sessions, graded),
       card(t('Rejects today'), '/rejects', sessions, formatPercent(reject_pct)),
+      count(t('Orders due in 7 days'), '/orders?show=due', due),
     ],
     [
       count(t('Scouting alerts'), '/scouting', alerts, 'red'),
       count(t('Low-stock items'), low.length ? '/stores?filter=low' : '/stores', low, 'amber'),
-      count(t('Orders due in 7 days'), '/orders?show=due', due),
     ].concat(profit),
   ];
 }

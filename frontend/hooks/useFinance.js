@@ -1,24 +1,42 @@
-import { useState } from 'react';
-import { minus, monthEnd, monthStart, nameKey, sumOf } from '../../valueobjects/index.js';
+import { groupBy, minus, monthEnd, nameKey, PAYROLL_CATEGORY, sumOf } from '../../valueobjects/index.js';
 import { compareNames } from '../utils/words';
 import { useHistory } from './useHistory';
 import { useRecordState } from './useRecord';
 import { useRecords } from './useRecords';
-import { useReport } from './useReport';
-import { useToday } from './useToday';
+import { useReportView } from './useReportView';
 
-/** One month's budgets, each with what was `spent`, which is null until the server has said. */
-export function useBudgets() {
-  const today = useToday();
-  const [month, setMonth] = useState(monthStart(today));
-  const range = { from: month, to: monthEnd(month) };
+const daysOf = (month) => ({ from: month, to: monthEnd(month) });
+
+/** One month's expenses. Those of a pay run come as one, with its number of `employees`, also while its payment is queued. */
+export function useExpenses(month) {
+  const range = daysOf(month);
+  const { records, ...history } = useHistory('expenses', range, { whole: true });
+  const bills = groupBy(records, ({ id, pay_run_id }) => pay_run_id ?? id);
+  const booked = [...bills.values()].map((bill) => ({
+    ...bill[0],
+    amount: sumOf(bill, ({ amount }) => amount),
+    employees: bill.length,
+  }));
+  const queued = useRecords('pay-runs')
+    .filter(({ id, pending, paid_on }) => pending && paid_on >= range.from && paid_on <= range.to && !bills.has(id))
+    .map(({ id, farm_id, paid_on, total, lines }) => ({
+      ...{ id, farm_id, pay_run_id: id, category: PAYROLL_CATEGORY, pending: true },
+      ...{ date: paid_on, amount: total, employees: lines.length },
+    }));
+  return { ...history, more: false, records: [...queued, ...booked] };
+}
+
+/** One month's budgets, each with what was `spent`, which is null until the server's `report` has said. */
+export function useBudgets(month) {
+  const range = daysOf(month);
   const budgets = useHistory('budgets', range, { whole: true });
-  const { rows, totals } = useReport('pnl', range);
+  const report = useReportView('pnl', { range });
+  const { rows, totals } = report;
   const spent = new Map(rows.map(({ category, amount }) => [nameKey(category), amount]));
   const records = budgets.records
     .map((budget) => ({ ...budget, spent: totals ? (spent.get(nameKey(budget.category)) ?? 0) : null }))
     .sort((a, b) => compareNames(a.category, b.category));
-  return { records, loading: budgets.loading, month, setMonth };
+  return { records, loading: budgets.loading, offline: budgets.offline && records.length === 0, report };
 }
 
 /** A purchase order and its payments. Older payments are not on the tablet, so the sums are null until all are known. */

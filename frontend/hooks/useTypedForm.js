@@ -56,7 +56,10 @@ export function useTypedForm({ fields, initial, suggest, send, onSaved, ...rest 
       result = await write();
     } catch (error) {
       const onFields = Object.entries(error.fields ?? {}).filter(([path]) => path.split('.')[0] in fields);
-      onFields.forEach(([path, message]) => form.setError(path, { type: 'refused', message }));
+      // The focus brings the first of them into sight, however long the form.
+      onFields.forEach(([path, message], index) =>
+        form.setError(path, { type: 'refused', message }, { shouldFocus: index === 0 }),
+      );
       if (onFields.length === 0) setRefusal(error);
       return;
     } finally {

@@ -65,6 +65,17 @@ const FOLLOW_UPS = {
     adjust(layer, 'orders', order_id, (order) => ({ ...order, invoice_id: status === 'void' ? null : id })),
 };
 
+const MOVE_KINDS = { 'purchase-orders': 'receive', applications: 'application' };
+
+/** Stands in for the stock moves that the server makes when it takes a delivery or an application. */
+function layMoves(layer, { resource, write_id, body }, record, inputs) {
+  for (const { item_id, qty } of inputs) {
+    const id = `${write_id}/${item_id}`;
+    const at = record.applied_at ?? body.updated_at;
+    layer.put('stock-moves', id, { id, item_id, qty, at, kind: MOVE_KINDS[resource], ref_id: record.id });
+  }
+}
+
 /** An old session that was reopened offline lacks its rows here, and keeps its last closed stems until it syncs. */
 function withClosedStems(layer, session) {
   const counts = layer.rows('grade-counts').filter(({ session_id }) => session_id === session.id);
@@ -111,5 +122,6 @@ export function layWrite(layer, entry, context) {
   }
   for (const { item_id, qty } of inputs)
     adjust(layer, 'items', item_id, (item) => withStock(item, plus(item.stock, qty)));
+  if (resource in MOVE_KINDS) layMoves(layer, entry, after, inputs);
   FOLLOW_UPS[resource]?.(layer, before, after);
 }

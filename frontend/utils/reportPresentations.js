@@ -8,7 +8,7 @@ const number = (title, more) => ({ title, numeric: true, ...more });
 const percent = (title) => number(title, { format: formatPercent });
 /** In the company's currency. */
 const money = (title, more) =>
-  number(title, { width: 170, format: (amount, _row, { currency }) => formatMoney(amount, currency), ...more });
+  number(title, { format: (amount, _row, { currency }) => formatMoney(amount, currency), ...more });
 const invoiced = (title) => money(title, { format: (amount, row) => formatMoney(amount, row.currency) });
 
 /**
@@ -90,14 +90,14 @@ export const REPORT_PRESENTATIONS = {
     totalsRow: () => ({}),
     columns: {
       product: words('Product', 150),
-      active_ingredient: words('Active ingredient', 160),
-      farm: words('Farm'),
       block: words('Block', 140),
-      applications: number('Applications', { width: 110 }),
       qty: number('Quantity'),
       unit: words('Unit', 64),
+      applications: number('Applications', { width: 110 }),
+      active_ingredient: words('Active ingredient', 160),
       rei_hours: number('Re-entry (hours)'),
       phi_days: number('Pre-harvest (days)', { width: 110 }),
+      farm: words('Farm'),
     },
   },
   violations: {
@@ -150,7 +150,7 @@ export const REPORT_PRESENTATIONS = {
     },
     totalsRow: (totals) => ({ amount: totals.expenses }),
     columns: {
-      category: words('Category'),
+      category: words('Category', 100),
       amount: money('Spent', { tone: (row) => (row.budget > 0 && row.amount > row.budget ? 'red' : undefined) }),
       budget: money('Budget'),
     },

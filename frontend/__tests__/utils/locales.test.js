@@ -1,4 +1,5 @@
-import { RESOURCES } from '../../../valueobjects/index.js';
+import { readdirSync, readFileSync } from 'node:fs';
+import { groupBy, RESOURCES } from '../../../valueobjects/index.js';
 import files from '../../locales';
 import i18n from '../../utils/i18n';
 import { MODULES } from '../../utils/modules';
@@ -35,4 +36,27 @@ test('Given every Kiswahili sentence, when compared with its English, then it as
   expect(
     sentences.filter(([english, swahili]) => placeholders(swahili).some((name) => !english.includes(name))),
   ).toEqual([]);
+});
+
+test('Given the files of one language, when they are merged, then no sentence stands in two of them', () => {
+  const entries = files
+    .keys()
+    .flatMap((path) => Object.keys(files(path)).map((key) => `${path.split('/')[1]}: ${key}`));
+  const repeated = [...groupBy(entries, (entry) => entry)].filter(([, same]) => same.length > 1);
+
+  expect(repeated.map(([entry]) => entry)).toEqual([]);
+});
+
+test('Given every sentence that a screen translates, when looked up, then each has Kiswahili', () => {
+  const ALWAYS_ENGLISH = 'frontend/utils/invoiceDocument.js';
+  const sentences = ['app', 'components', 'hooks', 'utils']
+    .flatMap((folder) =>
+      readdirSync(`frontend/${folder}`, { recursive: true }).map((path) => `frontend/${folder}/${path}`),
+    )
+    .filter((path) => path.endsWith('.js') && path !== ALWAYS_ENGLISH)
+    .flatMap((path) => [...readFileSync(path, 'utf8').matchAll(/\bt\(\s*(['"])(.+?)\1/g)].map((match) => match[2]));
+  const known = (key) => i18n.getResource('sw', 'translation', key);
+
+  expect(sentences).toContain('Close session');
+  expect(sentences.filter((key) => !known(key) && !known(`${key}_other`))).toEqual([]);
 });

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay } from '../../../valueobjects/index.js';
+import { formatDay, monthStart } from '../../../valueobjects/index.js';
 import { List, MonthInput, Screen, Tabs, Tag } from '../../components';
-import { ReportView } from '../../components/reports/ReportView';
-import { useBudgets } from '../../hooks/useFinance';
+import { ReportCaveats, ReportView } from '../../components/reports/ReportView';
+import { useBudgets, useExpenses } from '../../hooks/useFinance';
 import { useHistory } from '../../hooks/useHistory';
 import { useMoney } from '../../hooks/useMoney';
 import { useNames } from '../../hooks/useNames';
 import { useReportView } from '../../hooks/useReportView';
+import { useToday } from '../../hooks/useToday';
 import { dotted } from '../../utils/words';
 
 const opener =
@@ -16,24 +17,32 @@ const opener =
   ({ id }) =>
     router.navigate(`/finance/${list}/${id}`);
 
-function Expenses() {
+function Expenses({ month, filters }) {
   const { t } = useTranslation();
   const { nameOf } = useNames();
   const money = useMoney();
-  const row = ({ category, amount, date, farm_id, supplier_id }) => ({
+  const row = ({ category, amount, date, farm_id, supplier_id, pay_run_id, employees }) => ({
     title: category,
-    subtitle: dotted(formatDay(date), nameOf('farms', farm_id), supplier_id && nameOf('suppliers', supplier_id)),
+    subtitle: dotted(
+      formatDay(date),
+      nameOf('farms', farm_id),
+      supplier_id && nameOf('suppliers', supplier_id),
+      pay_run_id && t('{{count}} employees', { count: employees }),
+    ),
     value: money(amount),
   });
   return (
     <List
-      {...useHistory('expenses')}
+      {...useExpenses(month)}
+      filters={filters}
       row={row}
-      onOpen={opener('expenses')}
+      onOpen={({ id, pay_run_id }) =>
+        router.navigate(pay_run_id ? `/payroll/runs/${pay_run_id}` : `/finance/expenses/${id}`)
+      }
       onAdd={() => router.navigate('/finance/expenses/new')}
       addTitle={t('Add expense')}
       icon="wallet-outline"
-      empty={t('No expenses yet. Record what the farm spends to see its profit.')}
+      empty={t('No expenses in this month. Record what the farm spends to see its profit.')}
     />
   );
 }
@@ -60,18 +69,19 @@ function SupplierPayments() {
   );
 }
 
-function Budgets() {
+function Budgets({ month, filters }) {
   const { t } = useTranslation();
   const money = useMoney();
-  const { month, setMonth, ...budgets } = useBudgets();
+  const { report, ...budgets } = useBudgets(month);
+  const unknown = report.loading ? undefined : t('What was spent needs a connection.');
   return (
     <List
       {...budgets}
-      filters={<MonthInput label={t('Month')} value={month} onChange={setMonth} />}
+      filters={filters}
+      note={report.totals && budgets.records.length > 0 && <ReportCaveats report={report} />}
       row={({ category, amount, spent }) => ({
         title: category,
-        subtitle:
-          spent === null ? t('What was spent needs a connection.') : t('Spent {{amount}}', { amount: money(spent) }),
+        subtitle: spent === null ? unknown : t('Spent {{amount}}', { amount: money(spent) }),
         value: money(amount),
         tags: spent > amount && <Tag tone="red" label={t('Over budget')} />,
       })}
@@ -91,6 +101,7 @@ const VIEWS = { expenses: Expenses, suppliers: SupplierPayments, budgets: Budget
 export default function FinanceScreen() {
   const { t } = useTranslation();
   const [tab, setTab] = useState('expenses');
+  const [month, setMonth] = useState(monthStart(useToday()));
   const View = VIEWS[tab];
   const tabs = [
     { value: 'expenses', label: t('Expenses') },
@@ -101,7 +112,7 @@ export default function FinanceScreen() {
   return (
     <Screen title={t('Finance')} scroll={tab === 'pnl'} narrow>
       <Tabs options={tabs} value={tab} onChange={setTab} />
-      <View />
+      <View month={month} filters={<MonthInput label={t('Month')} value={month} onChange={setMonth} />} />
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ const ChangeBunchSize = ({ choices, onClose }) => (
 
 function OpenSession({ session, day, actions }) {
   const { t } = useTranslation();
-  const { wide } = useLayout();
+  const { phone, wide } = useLayout();
   const can = useCan();
   const names = useNames();
   const rows = useOpenSessionRows(session);
@@ -81,6 +81,7 @@ function OpenSession({ session, day, actions }) {
             title={t('Close session')}
             disabled={session.unopened}
             onPress={actions.close}
+            style={phone && styles.grow}
           />
         )}
       </Row>
@@ -160,6 +161,7 @@ export default function GradingScreen() {
 const styles = StyleSheet.create({
   stack: { gap: space.md },
   tabs: { flexGrow: 1, flexBasis: 400 },
+  grow: { flexGrow: 1 },
   whole: { width: '100%' },
   running: { flexGrow: 1, flexShrink: 1, flexBasis: 330 },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay, formatNumber, formatPercent } from '../../../valueobjects/index.js';
+import { compareText, formatDay, formatNumber, formatPercent } from '../../../valueobjects/index.js';
 import { FormDialog, List, Screen } from '../../components';
 import { useHistory } from '../../hooks/useHistory';
 import { useNames } from '../../hooks/useNames';
@@ -41,6 +41,7 @@ export default function SessionsScreen() {
     <Screen title={t('All sessions')} scroll={false} narrow>
       <List
         {...sessions}
+        records={[...sessions.records].sort((a, b) => compareText(b.date, a.date) || b.batch - a.batch)}
         row={row}
         onOpen={open}
         onAdd={useCan()('grading-sessions', 'create') ? () => setAdding(true) : undefined}

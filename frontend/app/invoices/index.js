@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { compareText, formatDay, formatMoney, invoiceBalance, invoiceStatus } from '../../../valueobjects/index.js';
-import { Chips, Screen } from '../../components';
-import { OlderList } from '../../components/orders/OlderList';
+import { Chips, List, Screen } from '../../components';
 import { orderRow } from '../../components/orders/orderRow';
 import { useHistory } from '../../hooks/useHistory';
 import { useNames } from '../../hooks/useNames';
@@ -14,12 +13,12 @@ import { dotted, wordFor } from '../../utils/words';
 const OWING = ['owing', 'overdue', 'unpaid', 'part_paid'];
 const SETTLED = ['paid', 'void'];
 
-function OrdersToInvoice({ row }) {
+function OrdersToInvoice(list) {
   const { t } = useTranslation();
   return (
-    <OlderList
-      history={useHistory('orders', { invoiced: false, status: 'shipped,delivered' })}
-      row={row}
+    <List
+      {...useHistory('orders', { invoiced: false, status: 'shipped,delivered' })}
+      {...list}
       icon="airplane"
       empty={t('No shipped order is waiting for its invoice. Ship one under Orders first.')}
       onOpen={({ id }) => router.navigate(`/invoices/new?order_id=${id}`)}
@@ -59,8 +58,10 @@ export default function InvoicesRoute() {
       status: invoiceStatus(invoice, today),
     };
   }
+  const filters = <Chips label={t('Show')} options={views} value={show} onChange={turnTo} />;
   const list = {
     row,
+    filters,
     icon: 'receipt',
     empty: t('There are no such invoices. A new one is made from a shipped order.'),
     addTitle: t('Add invoice'),
@@ -69,11 +70,10 @@ export default function InvoicesRoute() {
   };
   return (
     <Screen title={t('Invoices')} scroll={false}>
-      <Chips label={t('Show')} options={views} value={show} onChange={turnTo} />
       {show === 'to_invoice' ? (
-        <OrdersToInvoice row={orderRow(nameOf, today)} />
+        <OrdersToInvoice row={orderRow(nameOf, today)} filters={filters} />
       ) : (
-        <OlderList history={settled ? history : { records: owingIn(show) }} {...list} />
+        <List {...(settled ? history : { records: owingIn(show) })} {...list} />
       )}
     </Screen>
   );

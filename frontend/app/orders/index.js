@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Chips, Screen } from '../../components';
-import { OlderList } from '../../components/orders/OlderList';
+import { Chips, List, Screen } from '../../components';
 import { orderRow } from '../../components/orders/orderRow';
 import { useHistory } from '../../hooks/useHistory';
 import { useNames } from '../../hooks/useNames';
@@ -32,6 +31,9 @@ export default function OrdersRoute() {
   const finished = FINISHED.includes(show);
   const history = useHistory('orders', { status: show }, { enabled: finished });
   const list = {
+    filters: (
+      <Chips label={t('Show')} options={views} value={show} onChange={(value) => router.setParams({ show: value })} />
+    ),
     icon: 'airplane',
     row: orderRow(nameOf, today),
     empty:
@@ -44,8 +46,7 @@ export default function OrdersRoute() {
   };
   return (
     <Screen title={t('Orders')} scroll={false}>
-      <Chips label={t('Show')} options={views} value={show} onChange={(value) => router.setParams({ show: value })} />
-      <OlderList history={finished ? history : { records: openIn(show) }} {...list} />
+      <List {...(finished ? history : { records: openIn(show) })} {...list} />
     </Screen>
   );
 }

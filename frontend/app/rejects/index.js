@@ -70,7 +70,7 @@ export default function Rejects() {
           <Analysis {...analysis} />
         ) : (
           <Empty icon="trending-down" hint={t('No rejects in this period. They are counted during grading.')}>
-            <Button kind="secondary" title={t('Open grading')} onPress={() => router.navigate('/grading')} />
+            <Button kind="secondary" title={t('Go to grading')} onPress={() => router.navigate('/grading')} />
           </Empty>
         )}
       </ReportAnswer>

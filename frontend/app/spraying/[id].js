@@ -123,7 +123,7 @@ export default function Application() {
         <ProductsTable lines={lines} recorded={application.status === 'done'} />
       </Card>
       {open && (
-        <Grid>
+        <Grid min={240}>
           <Button
             kind="secondary"
             icon="create-outline"

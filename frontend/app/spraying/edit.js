@@ -31,6 +31,7 @@ export default function ScheduleApplication() {
   const ui = {
     block_ids: { empty: t('There are no blocks yet. The farm admin adds them under Set-up.') },
     lines: { label: t('Products'), addTitle: t('Add product'), extra: (line) => <Needed form={form} line={line} /> },
+    'lines.dose_per_l': { width: 150 },
     'lines.item_id': {
       label: t('Product'),
       filter: canBeApplied,

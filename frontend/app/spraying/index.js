@@ -79,7 +79,7 @@ export default function Spraying() {
           <Card flush>
             <MonthCalendar month={month} byDay={byDay} today={today} value={day} onChange={setDay} />
           </Card>
-          {incomplete && <Text tone="muted">{t('Older applications need a connection.')}</Text>}
+          {incomplete && <Text tone="muted">{t('Older ones need a connection.')}</Text>}
         </Column>
         <Column>
           {overdue.length > 0 && (

@@ -1,7 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chips, Grid, List, Screen } from '../../components';
+import { Chips, List } from '../../components';
+import { StoresScreen } from '../../components/stores/StoresScreen';
 import { useRecordList } from '../../hooks/useRecordList';
 import { quantityText } from '../../utils/quantities';
 import { wordFor } from '../../utils/words';
@@ -25,21 +26,7 @@ export default function Stores() {
     ...(isLow(item) && { status: 'low' }),
   });
   return (
-    <Screen title={t('Stores')} scroll={false} narrow>
-      <Grid>
-        <Button
-          kind="secondary"
-          icon="cart-outline"
-          title={t('Purchase orders')}
-          onPress={() => router.navigate('/stores/purchases')}
-        />
-        <Button
-          kind="secondary"
-          icon="business-outline"
-          title={t('Suppliers')}
-          onPress={() => router.navigate('/stores/suppliers')}
-        />
-      </Grid>
+    <StoresScreen path="/stores">
       <List
         {...items}
         records={filter === 'low' ? low : items.records}
@@ -53,6 +40,6 @@ export default function Stores() {
         }
         addTitle={t('Add item')}
       />
-    </Screen>
+    </StoresScreen>
   );
 }

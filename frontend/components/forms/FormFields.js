@@ -18,6 +18,7 @@ import { Control } from './Control';
  * @property {{ value: string, label: string }[]} [options] with `chips` to show them all at once
  * @property {(record: object) => boolean} [filter] which records a picker offers
  * @property {(value: unknown, path: string) => void} [onChange]
+ * @property {number} [width] the least, in dp, for a field of a line whose label is long
  * @property {object} [input] more props for a text box
  * @property {Function} [control] a component to use instead, given `label`, `value`, `onChange`, `error`, `disabled`
  * @property {(line: object, index: number) => import('react').ReactNode} [extra] of `lines`: shown under each line;
@@ -46,7 +47,7 @@ function widthOf(field, look, basis) {
   if (look.full || field.kind === 'refs' || field.kind === 'flag' || (field.max > 200 && !isNumber(field)))
     return '100%';
   if (basis) return basis;
-  return isNumber(field) ? 110 : 170;
+  return look.width ?? (isNumber(field) ? 110 : 170);
 }
 
 function Fields({ form, fields, ui, prefix = '', basis }) {

@@ -64,7 +64,7 @@ export function InstantInput({ label, value, onChange, timeZone, today, max, ...
 }
 
 const styles = StyleSheet.create({
-  month: { paddingHorizontal: 0, minWidth: 260 },
+  month: { flexGrow: 1, paddingHorizontal: 0, minWidth: 260 },
   pair: { flexDirection: 'row', gap: space.sm },
   day: { flex: 1 },
   time: { width: 112 },

@@ -9,8 +9,10 @@ import { Row } from '../Layout';
 import { Chips } from '../Tabs';
 import { Text } from '../Text';
 import { space, surface, useLayout } from '../theme';
-import { afterKey, Keypad } from './Keypad';
+import { afterKey, Keypad, KEYPAD_HEIGHT } from './Keypad';
 import { Tiles } from './Tiles';
+
+const FOUR_REASONS_ABREAST = 1240;
 
 /** The digits typed so far. `take` hands them over once, so that a double tap on a tile saves one line. */
 function useDigits(onKeyed) {
@@ -68,7 +70,7 @@ function Display({ variety, number, bunchSize, problem, hint }) {
  */
 export function EntryPad({ rejects, variety, options, stems, bunchSize, loose, setLoose, onBunchSize, onAdd, style }) {
   const { t } = useTranslation();
-  const { phone } = useLayout();
+  const { phone, width } = useLayout();
   const [problem, setProblem] = useState(null);
   const { digits, onKey, take } = useDigits(setProblem);
   const [offColour, setOffColour] = useState(false);
@@ -120,12 +122,12 @@ export function EntryPad({ rejects, variety, options, stems, bunchSize, loose, s
           </View>
         </Row>
       )}
-      <View style={stacked ? styles.stacked : [styles.beside, phone ? styles.tight : styles.fill]}>
+      <View style={stacked ? styles.stacked : [styles.beside, phone ? styles.tight : styles.rest]}>
         <Keypad onKey={onKey} style={!stacked && styles.fill} />
         <Tiles
           options={options}
           stems={stems}
-          columns={many ? 3 : 2}
+          columns={rejects && width >= FOUR_REASONS_ABREAST ? 4 : many ? 3 : 2}
           tone={rejects ? 'red' : 'main'}
           large={!rejects}
           onPress={save}
@@ -153,5 +155,6 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row', gap: space.lg },
   stacked: { gap: space.sm },
   fill: { flex: 1 },
+  rest: { flexGrow: 1, height: KEYPAD_HEIGHT },
   tiles: { flex: 1.3 },
 });

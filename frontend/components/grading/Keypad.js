@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
-import { colors, space, surface } from '../theme';
+import { colors, space, surface, TARGET } from '../theme';
 
 const MAX_DIGITS = 6;
 const DIGIT_ROWS = ['123', '456', '789'];
@@ -52,9 +52,11 @@ export const Keypad = memo(function Keypad({ onKey, style }) {
   );
 });
 
+export const KEYPAD_HEIGHT = 4 * TARGET + 3 * space.sm;
+
 const styles = StyleSheet.create({
   pad: { gap: space.sm },
-  row: { flex: 1, flexDirection: 'row', gap: space.sm, minHeight: 52 },
+  row: { flex: 1, flexDirection: 'row', gap: space.sm, minHeight: TARGET },
   key: { ...surface, flex: 1, alignItems: 'center', justifyContent: 'center', borderColor: colors.outline },
   command: { backgroundColor: colors.primarySoft },
 });

@@ -13,14 +13,15 @@ export function RunningLine({ day: { harvested, graded, rejected, left }, style 
     ['rejected', t('Rejected'), rejected, 'red'],
     ['left', t('Left'), left],
   ];
+  const crowded = figures.map(([, , value]) => valueText(value)).join('').length > 28;
   return (
     <View role="group" aria-label={t('The day so far')} style={[styles.line, style]}>
       {figures.map(([key, label, value, tone]) => (
         <View key={key} style={styles.figure}>
-          <Text variant="small" tone="muted" numberOfLines={1}>
+          <Text variant="small" tone="muted" numberOfLines={1} style={styles.label}>
             {label}
           </Text>
-          <Text testID={`day:${key}`} variant="title" tone={tone} style={styles.number}>
+          <Text testID={`day:${key}`} variant={crowded ? 'label' : 'title'} tone={tone} style={styles.number}>
             {valueText(value)}
           </Text>
         </View>
@@ -31,6 +32,7 @@ export function RunningLine({ day: { harvested, graded, rejected, left }, style 
 
 const styles = StyleSheet.create({
   line: { ...surface, flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: space.xs },
-  figure: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs },
+  figure: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: 2 },
+  label: { maxWidth: '100%' },
   number: { fontVariant: ['tabular-nums'] },
 });

@@ -7,11 +7,17 @@ import { radius, space, tones, useLayout } from '../theme';
 
 const Tile = memo(function Tile({ value, label, stems, tone, large, onPress }) {
   const { phone } = useLayout();
+  const { strong, soft } = tones[tone];
+  const ink = large ? 'white' : tone;
   return (
-    <Tap label={label} onPress={() => onPress(value)} style={[styles.tile, { backgroundColor: tones[tone].strong }]}>
+    <Tap
+      label={label}
+      onPress={() => onPress(value)}
+      style={[styles.tile, { backgroundColor: large ? strong : soft, borderColor: strong }]}
+    >
       <Text
         variant={large ? 'figure' : 'label'}
-        tone="white"
+        tone={ink}
         align="center"
         numberOfLines={3}
         style={large && (phone || label.length > 7) && styles.long}
@@ -19,7 +25,7 @@ const Tile = memo(function Tile({ value, label, stems, tone, large, onPress }) {
         {label}
       </Text>
       {large || stems ? (
-        <Text testID={`tile:${label}`} variant={large ? 'body' : 'small'} tone="white">
+        <Text testID={`tile:${label}`} variant={large ? 'body' : 'small'} tone={ink}>
           {stems ? formatNumber(stems) : '–'}
         </Text>
       ) : null}
@@ -34,7 +40,7 @@ export function Tiles({ options, stems = {}, columns, style, ...tile }) {
   );
   return (
     <View style={style}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tiles}>
+      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tiles}>
         {rows.map((row, index) => (
           <View key={index} style={styles.row}>
             {row.map((option, column) => (
@@ -53,6 +59,13 @@ const styles = StyleSheet.create({
   tiles: { flexGrow: 1, gap: space.sm },
   row: { flexGrow: 1, flexDirection: 'row', gap: space.sm, minHeight: 60 },
   slot: { flex: 1 },
-  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: radius,
+    borderWidth: 1,
+  },
   long: { fontSize: 20, lineHeight: 24 },
 });

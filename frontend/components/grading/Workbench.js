@@ -47,7 +47,7 @@ export function Workbench({ rejects, choices, rows, onAdd, onBunchSize, canSetUp
   const pad = (
     <EntryPad
       {...{ rejects, variety, options, stems, bunchSize, loose, setLoose, onBunchSize, onAdd }}
-      style={!phone && styles.fill}
+      style={!phone && styles.grow}
     />
   );
   const entries = (style) => <LastEntries style={style} {...entryProps} />;
@@ -65,7 +65,10 @@ export function Workbench({ rejects, choices, rows, onAdd, onBunchSize, canSetUp
     <View style={[styles.fill, styles.stack]}>
       <View style={styles.bench}>
         {chooser}
-        {pad}
+        {/* Alerts can leave a low screen too little room for the keypad. */}
+        <ScrollView style={styles.fill} contentContainerStyle={styles.grow}>
+          {pad}
+        </ScrollView>
         {wide && entries(styles.beside)}
       </View>
       {!wide && entries(styles.below)}
@@ -75,6 +78,7 @@ export function Workbench({ rejects, choices, rows, onAdd, onBunchSize, canSetUp
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   stack: { gap: space.md },
   bench: { flex: 2, flexDirection: 'row', gap: space.lg },
   varieties: { width: '19%', minWidth: 170 },

@@ -46,7 +46,7 @@ export function OrderForm({ draft, title, onAddCustomer, children }) {
   }));
   const ui = {
     customer_id: {
-      empty: t('There are no customers yet. Close this and tap New customer.'),
+      empty: t('There are no customers yet. Close this and tap Add customer.'),
       onChange: (id) => followCustomer(form.find('customers', id)),
     },
     currency: { hint: t('It follows the customer.') },

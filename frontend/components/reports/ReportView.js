@@ -9,8 +9,19 @@ import { Figure } from '../Figure';
 import { Column, Grid, Row } from '../Layout';
 import { Table } from '../Table';
 import { Text } from '../Text';
+import { space } from '../theme';
 
 const PRESETS = ['today', 'week', 'weeks4', 'weeks12', 'month', 'lastMonth', 'year'];
+
+/** Says when a report's figures are old, or leave out what this tablet has not sent. `offlineNote` follows their time. */
+export function ReportCaveats({ report, offlineNote }) {
+  const { t } = useTranslation();
+  const caveats = [
+    ...(report.offline ? [t('These figures are from {{time}}.', { time: report.answeredAt }), offlineNote] : []),
+    report.hasUnsent && t('Entries that still wait on this tablet are not counted here.'),
+  ].filter(Boolean);
+  return caveats.length > 0 && <AlertStrip tone="amber" text={caveats.join(' ')} />;
+}
 
 /** Says how far the figures can be trusted, and shows `children` once there is an answer. */
 export function ReportAnswer({ report, children }) {
@@ -22,13 +33,9 @@ export function ReportAnswer({ report, children }) {
       <Empty icon="cloud-offline-outline" hint={t('This report needs a connection. It opens when one is back.')} />
     );
   }
-  const caveats = [
-    report.offline && t('These figures are from {{time}}. CSV needs a connection.', { time: report.answeredAt }),
-    report.hasUnsent && t('Entries that still wait on this tablet are not counted here.'),
-  ].filter(Boolean);
   return (
     <>
-      {caveats.length > 0 && <AlertStrip tone="amber" text={caveats.join(' ')} />}
+      <ReportCaveats report={report} offlineNote={t('CSV needs a connection.')} />
       {children}
     </>
   );
@@ -51,23 +58,28 @@ export function CsvButton({ report }) {
 export function ReportView({ report, presets = PRESETS, children }) {
   const { t } = useTranslation();
   const { range, figures } = report;
+  const tile = figures.some(({ value }) => value.length > 12) ? 230 : 140;
   return (
     <Column>
       <DateRange value={range} onChange={report.setRange} today={report.today} presets={presets} />
       <ReportAnswer report={report}>
-        <Grid min={figures.some(({ value }) => value.length > 12) ? 230 : 150}>
-          {figures.map((figure) => (
-            <Figure key={figure.label} {...figure} />
-          ))}
-        </Grid>
-        {children}
         <Row>
-          <Text variant="small" tone="muted" style={styles.note}>
+          <Grid min={tile} style={[styles.figures, { flexBasis: figures.length * (tile + space.md) }]}>
+            {figures.map((figure) => (
+              <Figure key={figure.label} {...figure} />
+            ))}
+          </Grid>
+          <Row>
+            <CsvButton report={report} />
+            <Button kind="secondary" icon="print-outline" title={t('Export PDF')} onPress={report.exportPdf} />
+          </Row>
+        </Row>
+        {children}
+        {report.note && (
+          <Text variant="small" tone="muted">
             {report.note}
           </Text>
-          <CsvButton report={report} />
-          <Button kind="secondary" icon="print-outline" title={t('Export PDF')} onPress={report.exportPdf} />
-        </Row>
+        )}
         <Card flush>
           <Table
             key={range.from + range.to}
@@ -82,4 +94,4 @@ export function ReportView({ report, presets = PRESETS, children }) {
   );
 }
 
-const styles = StyleSheet.create({ note: { flexGrow: 1, flexBasis: 300 } });
+const styles = StyleSheet.create({ figures: { flexGrow: 1, flexShrink: 1 } });

@@ -17,7 +17,7 @@ function Bed({ bed: { name, latest, hasAlert, intervals }, onPress }) {
   return (
     <Tap testID={`bed:${name}`} onPress={onPress} style={[styles.bed, { backgroundColor: soft, borderColor: strong }]}>
       <View style={styles.head}>
-        <Text variant="heading" style={styles.name}>
+        <Text variant="heading" numberOfLines={3} style={styles.name}>
           {name}
         </Text>
         {latest && (
@@ -28,7 +28,9 @@ function Bed({ bed: { name, latest, hasAlert, intervals }, onPress }) {
           </View>
         )}
       </View>
-      <Text variant="small">{latest ? `${latest.pest} · ${formatDay(latest.date)}` : t('Not scouted yet')}</Text>
+      <Text variant="small" numberOfLines={3}>
+        {latest ? `${latest.pest} · ${formatDay(latest.date)}` : t('Not scouted yet')}
+      </Text>
       {hasAlert && <Tag tone="red" icon="alert-circle" label={t('Open alert')} />}
       <IntervalTags {...intervals} />
       {latest?.pending && <PendingMark />}

@@ -4,10 +4,11 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { colors, space, TARGET, tones } from '../theme';
+import { colors, space, TARGET, tones, useLayout } from '../theme';
 
 export function Header({ title, onBack, offline }) {
   const { t } = useTranslation();
+  const { phone } = useLayout();
   return (
     <View role="banner">
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.ground}>
@@ -18,10 +19,10 @@ export function Header({ title, onBack, offline }) {
           <Text
             role="heading"
             aria-level={1}
-            variant="title"
+            variant={phone ? 'heading' : 'title'}
             tone="white"
             align="center"
-            numberOfLines={1}
+            numberOfLines={phone ? 2 : 1}
             style={styles.title}
           >
             {title}

@@ -19,7 +19,7 @@ export function Welcome({ title, form, ui, submitTitle, above, children }) {
     <Screen title={title}>
       <SafeAreaView edges={['bottom']} style={[styles.page, wide && styles.wide]}>
         <View style={styles.brand}>
-          <Image source={icon} alt="" style={phone ? styles.smallIcon : styles.icon} />
+          <Image source={icon} accessibilityLabel="" style={phone ? styles.smallIcon : styles.icon} />
           <Text variant="figure" tone="main">
             Flower Farm
           </Text>

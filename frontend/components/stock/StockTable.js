@@ -41,7 +41,7 @@ export function StockTable({ cells, totals, onOpen, empty }) {
     {
       key: 'name',
       title: t('Variety and grade'),
-      width: phone ? 160 : 176,
+      width: phone ? 170 : 204,
       render: (cell) => <Name cell={cell} compact={phone} />,
     },
     !phone && { key: 'age', title: t('Oldest'), width: wide ? 150 : 100, render: (cell) => <Age cell={cell} /> },

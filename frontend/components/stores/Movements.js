@@ -18,7 +18,7 @@ const KINDS = {
 export function Movements({ item, moves: { records, loading, more, offline, loadMore }, timeZone, onOpen }) {
   const { t } = useTranslation();
   const none = offline
-    ? t('Older movements need a connection.')
+    ? t('Older ones need a connection.')
     : t('No movements yet. Use Adjust to enter the opening stock.');
   return (
     <Card title={t('Movements')} flush>

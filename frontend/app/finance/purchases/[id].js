@@ -48,7 +48,7 @@ export default function SupplierPaymentsScreen() {
           />
         ))}
         {payments.length === 0 && (
-          <Empty hint={paid === null ? t('Older payments need a connection.') : t('Nothing has been paid yet.')} />
+          <Empty hint={paid === null ? t('Older ones need a connection.') : t('Nothing has been paid yet.')} />
         )}
       </Card>
     </Screen>

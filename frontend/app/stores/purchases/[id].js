@@ -53,8 +53,8 @@ function Contents({ order }) {
     { key: 'item_id', title: t('Item'), format: (id) => nameOf('items', id) },
     { key: 'qty', title: t('Ordered'), numeric: true, format: inUnit },
     { key: 'received', title: t('Received'), numeric: true, format: inUnit },
-    { key: 'unit_price', title: t('Unit price'), numeric: true, width: 140, format: money },
-    { key: 'amount', title: t('Amount'), numeric: true, width: 160, format: money },
+    { key: 'unit_price', title: t('Unit price'), numeric: true, format: money },
+    { key: 'amount', title: t('Amount'), numeric: true, format: money },
   ];
   return (
     <>
@@ -86,7 +86,7 @@ export default function Purchase() {
   return (
     <Screen title={t('Purchase order')} narrow actions={nextStep}>
       <Contents order={order} />
-      <Grid>
+      <Grid min={240}>
         {may('send') && (
           <Button
             kind="secondary"

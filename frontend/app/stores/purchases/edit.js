@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatMoney, lineAmount, sumOf } from '../../../../valueobjects/index.js';
-import { Button, Figure, FormScreen, Text } from '../../../components';
+import { Button, FormScreen, Text } from '../../../components';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSession } from '../../../hooks/useSession';
 import { useFormInput } from '../../../hooks/useTypedForm';
@@ -11,9 +11,12 @@ import { quantityText } from '../../../utils/quantities';
 const amountOf = ({ qty, unit_price }, currency) => lineAmount(qty ?? 0, unit_price ?? 0, currency);
 
 function Total({ form, currency }) {
-  const { t } = useTranslation();
   const total = sumOf(useFormInput(form).lines, (line) => amountOf(line, currency));
-  return <Figure label={t('Total')} value={formatMoney(total, currency)} />;
+  return (
+    <Text testID="purchase-total" variant="title" tone="main" align="right">
+      {formatMoney(total, currency)}
+    </Text>
+  );
 }
 
 export default function PurchaseForm() {
@@ -53,8 +56,7 @@ export default function PurchaseForm() {
       ui={ui}
       title={form.isNew ? t('Add purchase order') : t('Edit purchase order')}
       above={firstSupplier}
-    >
-      <Total form={form} currency={currency} />
-    </FormScreen>
+      summary={<Total form={form} currency={currency} />}
+    />
   );
 }

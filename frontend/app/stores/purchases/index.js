@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay, purchaseOrders } from '../../../../valueobjects/index.js';
 import { Chips, List, Screen } from '../../../components';
+import { StoresScreen } from '../../../components/stores/StoresScreen';
 import { useHistory } from '../../../hooks/useHistory';
 import { useAwaitedPurchases } from '../../../hooks/useItem';
 import { useMoney } from '../../../hooks/useMoney';
@@ -10,7 +11,7 @@ import { useNames } from '../../../hooks/useNames';
 import { useCan } from '../../../hooks/useRecordList';
 import { wordFor } from '../../../utils/words';
 
-function PurchaseList({ title, addPath, ...list }) {
+function PurchaseList({ addPath, ...list }) {
   const { t } = useTranslation();
   const { nameOf } = useNames();
   const money = useMoney();
@@ -22,16 +23,14 @@ function PurchaseList({ title, addPath, ...list }) {
     status,
   });
   return (
-    <Screen title={title} scroll={false} narrow>
-      <List
-        {...list}
-        row={row}
-        icon="cart-outline"
-        onOpen={({ id }) => router.navigate(`/stores/purchases/${id}`)}
-        addTitle={t('Add purchase order')}
-        onAdd={can('purchase-orders') && (() => router.navigate(addPath))}
-      />
-    </Screen>
+    <List
+      {...list}
+      row={row}
+      icon="cart-outline"
+      onOpen={({ id }) => router.navigate(`/stores/purchases/${id}`)}
+      addTitle={t('Add purchase order')}
+      onAdd={can('purchase-orders') && (() => router.navigate(addPath))}
+    />
   );
 }
 
@@ -39,12 +38,13 @@ function AwaitedFor({ itemId }) {
   const { t } = useTranslation();
   const { nameOf } = useNames();
   return (
-    <PurchaseList
-      title={t('Receive {{name}}', { name: nameOf('items', itemId) })}
-      records={useAwaitedPurchases(itemId).purchases}
-      empty={t('Stock is received against a purchase order that is marked as sent, and this item is on none.')}
-      addPath={`/stores/purchases/new?item_id=${itemId}`}
-    />
+    <Screen title={t('Receive {{name}}', { name: nameOf('items', itemId) })} scroll={false} narrow>
+      <PurchaseList
+        records={useAwaitedPurchases(itemId).purchases}
+        empty={t('Stock is received against a purchase order that is marked as sent, and this item is on none.')}
+        addPath={`/stores/purchases/new?item_id=${itemId}`}
+      />
+    </Screen>
   );
 }
 
@@ -56,13 +56,14 @@ function ByStatus() {
     ...purchaseOrders.statuses.map((value) => ({ value, label: t(wordFor(value)) })),
   ];
   return (
-    <PurchaseList
-      {...useHistory('purchase-orders', status ? { status } : {})}
-      title={t('Purchase orders')}
-      filters={<Chips label={t('Status')} options={options} value={status} onChange={setStatus} />}
-      empty={status ? t('No purchase order has this status.') : t('Add a purchase order to buy from a supplier.')}
-      addPath="/stores/purchases/new"
-    />
+    <StoresScreen path="/stores/purchases">
+      <PurchaseList
+        {...useHistory('purchase-orders', status ? { status } : {})}
+        filters={<Chips label={t('Status')} options={options} value={status} onChange={setStatus} />}
+        empty={status ? t('No purchase order has this status.') : t('Add a purchase order to buy from a supplier.')}
+        addPath="/stores/purchases/new"
+      />
+    </StoresScreen>
   );
 }
 

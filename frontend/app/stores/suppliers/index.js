@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { List, Screen } from '../../../components';
+import { List } from '../../../components';
+import { StoresScreen } from '../../../components/stores/StoresScreen';
 import { useRecordList } from '../../../hooks/useRecordList';
 
 export default function Suppliers() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('Suppliers')} scroll={false} narrow>
+    <StoresScreen path="/stores/suppliers">
       <List
         {...useRecordList('suppliers', '/stores/suppliers')}
         row={({ name, contact }) => ({ title: name, subtitle: contact })}
@@ -13,6 +14,6 @@ export default function Suppliers() {
         empty={t('Add the suppliers that you buy from.')}
         addTitle={t('Add supplier')}
       />
-    </Screen>
+    </StoresScreen>
   );
 }

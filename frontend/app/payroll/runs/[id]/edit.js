@@ -23,7 +23,12 @@ export default function PayRunFormScreen() {
     form.record?.lines.map(({ employee_id }) => employee_id),
   );
   const ui = {
-    working_days: { hint: t('Monthly pay is shared over these days.'), control: WorkingDays, onFill: fillEmptyDays },
+    working_days: {
+      hint: t('Monthly pay is shared over these days.'),
+      control: WorkingDays,
+      onFill: fillEmptyDays,
+      full: true,
+    },
     lines: { label: t('Employees'), addTitle: t('Add employee') },
     'lines.employee_id': { options: employees },
     'lines.days': { label: t('Days worked') },

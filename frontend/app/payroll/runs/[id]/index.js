@@ -14,6 +14,7 @@ import {
   Screen,
   Table,
   Text,
+  useLayout,
 } from '../../../../components';
 import { useMoney } from '../../../../hooks/useMoney';
 import { periodOf, usePayRun } from '../../../../hooks/usePayRun';
@@ -36,10 +37,11 @@ export default function PayRunScreen() {
   const { id } = useLocalSearchParams();
   const { run, loading, farm, lines, totals, approve, remove, sharePayslip } = usePayRun(id);
   const money = useMoney();
+  const { wide } = useLayout();
   const [paying, setPaying] = useState(false);
   if (!run) return <NoRecordScreen title={t('Pay run')} loading={loading} />;
 
-  const amount = (key, title) => ({ key, title, numeric: true, width: 150, format: money });
+  const amount = (key, title) => ({ key, title, numeric: true, format: money });
   const payslip = (line) => (
     <IconButton
       icon="document-text-outline"
@@ -48,10 +50,10 @@ export default function PayRunScreen() {
     />
   );
   const columns = [
-    { key: 'name', title: t('Employee'), width: 180 },
+    { key: 'name', title: t('Employee'), width: 150 },
     { key: 'days', title: t('Days'), numeric: true, width: 64 },
     ...[
-      amount('rate', t('Rate')),
+      ...(wide ? [amount('rate', t('Rate'))] : []),
       amount('gross', t('Gross pay')),
       amount('deductions', t('Deductions')),
       amount('net', t('Net pay')),
@@ -61,9 +63,14 @@ export default function PayRunScreen() {
   const draft = run.status === 'draft';
   const actions = run.status !== 'paid' && (
     <Grid min={110}>
-      <Button kind="danger" title={t('Delete')} onPress={remove} />
+      <Button kind="danger" icon={wide && 'trash-outline'} title={t('Delete')} onPress={remove} />
       {draft && (
-        <Button kind="secondary" title={t('Edit')} onPress={() => router.navigate(`/payroll/runs/${id}/edit`)} />
+        <Button
+          kind="secondary"
+          icon={wide && 'create-outline'}
+          title={t('Edit')}
+          onPress={() => router.navigate(`/payroll/runs/${id}/edit`)}
+        />
       )}
       <Button
         kind="green"
