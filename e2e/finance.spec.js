@@ -178,6 +178,12 @@ test('Given a sent purchase order, when part of it is paid, then the rest is its
 
   await expect(byId(page, 'detail:Balance')).toContainText('KES 2,000.00');
   expect(await admin.list('expenses')).toMatchObject([{ po_id: order.id, supplier_id: supplier.id, amount: 1000 }]);
+
+  await button(page, 'Record payment').click();
+  await fill(page, { Category: 'Packing', Amount: '2,500' });
+  await expect(text(page, 'This is KES 500.00 more than is left to pay')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(byId(page, 'detail:Overpaid by')).toContainText('KES 500.00');
 });
 
 test('Given more employees than fit a page, when a pay run lacks days on the next page, then Save turns to them', async ({

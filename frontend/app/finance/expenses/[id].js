@@ -1,10 +1,27 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { minus } from '../../../../valueobjects/index.js';
 import { AlertStrip, FormScreen, SuggestingInput } from '../../../components';
 import { useCategories } from '../../../hooks/useFinance';
+import { useMoney } from '../../../hooks/useMoney';
 import { useRecord } from '../../../hooks/useRecord';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSession } from '../../../hooks/useSession';
+import { useFormInput } from '../../../hooks/useTypedForm';
+
+/** A supplier's bill can differ from the order, so paying more is allowed, though not unnoticed. */
+function Overpayment({ form, balance }) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const over = minus(useFormInput(form).amount ?? 0, Math.max(0, balance));
+  if (over <= 0) return null;
+  return (
+    <AlertStrip
+      tone="amber"
+      text={t('This is {{amount}} more than is left to pay on the purchase order.', { amount: money(over) })}
+    />
+  );
+}
 
 /** An expense. With `?po_id=` it is a new payment against that purchase order, and `amount` is what is left to pay. */
 export default function ExpenseScreen() {
@@ -35,5 +52,6 @@ export default function ExpenseScreen() {
   const above = locked && (
     <AlertStrip tone="muted" text={t('This expense comes from a paid pay run, so it cannot be changed.')} />
   );
-  return <FormScreen form={form} title={title} ui={ui} above={above} />;
+  const summary = po_id && amount ? <Overpayment form={form} balance={Number(amount) || 0} /> : null;
+  return <FormScreen form={form} title={title} ui={ui} above={above} summary={summary} />;
 }

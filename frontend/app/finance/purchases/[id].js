@@ -27,7 +27,7 @@ export default function SupplierPaymentsScreen() {
             [t('Status'), <StatusTag key="status" status={order.status} />],
             [t('Total'), money(order.total)],
             [t('Paid'), paid === null ? t('Needs a connection') : money(paid)],
-            [t('Balance'), balance === null ? null : money(balance)],
+            [balance < 0 ? t('Overpaid by') : t('Balance'), balance === null ? null : money(Math.abs(balance))],
           ]}
         />
         <Button

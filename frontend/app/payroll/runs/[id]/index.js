@@ -37,7 +37,7 @@ export default function PayRunScreen() {
   const { id } = useLocalSearchParams();
   const { run, loading, farm, lines, totals, approve, remove, sharePayslip } = usePayRun(id);
   const money = useMoney();
-  const { wide } = useLayout();
+  const { phone, wide } = useLayout();
   const [paying, setPaying] = useState(false);
   if (!run) return <NoRecordScreen title={t('Pay run')} loading={loading} />;
 
@@ -49,16 +49,19 @@ export default function PayRunScreen() {
       onPress={() => sharePayslip(line)}
     />
   );
-  const columns = [
-    { key: 'name', title: t('Employee'), width: 150 },
+  const workings = [
     { key: 'days', title: t('Days'), numeric: true, width: 64 },
-    ...[
-      ...(wide ? [amount('rate', t('Rate'))] : []),
-      amount('gross', t('Gross pay')),
-      amount('deductions', t('Deductions')),
-      amount('net', t('Net pay')),
-    ],
-    { key: 'payslip', title: t('Payslip'), numeric: true, width: 80, render: payslip },
+    ...(wide ? [amount('rate', t('Rate'))] : []),
+    amount('gross', t('Gross pay')),
+    amount('deductions', t('Deductions')),
+  ];
+  const result = [
+    amount('net', t('Net pay')),
+    { key: 'payslip', title: t('Payslip'), numeric: true, width: 72, render: payslip },
+  ];
+  const columns = [
+    { key: 'name', title: t('Employee'), width: phone ? 130 : 150 },
+    ...(phone ? [...result, ...workings] : [...workings, ...result]),
   ];
   const draft = run.status === 'draft';
   const actions = run.status !== 'paid' && (
