@@ -24,6 +24,8 @@ export function useWrites() {
       remove: (resource, id, options) => one({ resource, action: 'delete', id }, options),
       act: (resource, id, action, input, options) => one({ resource, action, id, input }, options),
       several,
+      /** An id ahead of its write, for a caller that must know the record before it is saved. */
+      newId: engine.newId,
       attachPhoto: (observationId, uri) => attachPhoto(engine.user, observationId, uri),
     };
   }, [isOpen]);
