@@ -1,7 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { createSampleFarm, SAMPLE_PASSWORD } from '../demo/sample-farm.js';
-import { tab } from './support/grading.js';
-import { button, byId, expect, signIn, synced, test as base } from './support/index.js';
+import { button, byId, expect, signIn, synced, tab, test as base } from './support/index.js';
 
 const TARGET = 48;
 const TAPPED = '[role=button], [role=tab], [role=radio], [role=checkbox], [role=combobox], input, textarea';

@@ -1,6 +1,5 @@
 import { monthStart } from '../valueobjects/index.js';
-import { tab } from './support/grading.js';
-import { button, byId, dialog, expect, field, fill, row, signIn, synced, test, text } from './support/index.js';
+import { button, byId, dialog, expect, field, fill, row, signIn, synced, tab, test, text } from './support/index.js';
 
 test('Check 9: 20 days at 500 less 1,000 is 9,000 net, and paying adds that Payroll expense', async ({
   page,

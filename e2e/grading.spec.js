@@ -1,6 +1,20 @@
 import { plusDays } from '../valueobjects/index.js';
-import { closeSession, enterLine, tab, variety } from './support/grading.js';
-import { button, byId, dialog, expect, fill, pick, row, signIn, synced, test, text } from './support/index.js';
+import { closeSession, enterLine } from './support/grading.js';
+import {
+  button,
+  byId,
+  choice,
+  dialog,
+  expect,
+  fill,
+  pick,
+  row,
+  signIn,
+  synced,
+  tab,
+  test,
+  text,
+} from './support/index.js';
 
 async function plant(admin, names = ['Rhodos', 'Athena']) {
   const block = await admin.create('blocks', { farm_id: admin.farm.id, name: 'A1' });
@@ -23,7 +37,7 @@ test('Check 3: 900 graded and 100 rejected close at 90% and 10%, and the entries
   await expect(page.getByRole('radiogroup', { name: 'Variety' }).getByRole('radio').first()).toHaveText(/Rhodos/);
 
   // Four taps: the variety, two digits, the length.
-  await variety(page, 'Rhodos').click();
+  await choice(page, 'Rhodos').click();
   await enterLine(page, 90, '50 cm');
   await tab(page, 'Rejects').click();
   await enterLine(page, 100, 'Botrytis');
@@ -52,7 +66,7 @@ test('Given the mistakes that people make, when they are put right, then every f
   await signIn(page, await admin.invite('grader'), '/grading');
   await enterLine(page, 3, '60 cm');
   await expect(text(page, 'Choose the variety first.')).toBeVisible();
-  await variety(page, 'Athena').click();
+  await choice(page, 'Athena').click();
   await button(page, '60 cm').dblclick();
   await enterLine(page, 4, '60 cm');
   await enterLine(page, 5, '60 cm');

@@ -1,6 +1,20 @@
 import { formatDay, plusDays } from '../valueobjects/index.js';
 import { plant } from './support/growing.js';
-import { button, byId, dialog, expect, field, fill, pick, row, signIn, synced, test, text } from './support/index.js';
+import {
+  button,
+  byId,
+  dialog,
+  expect,
+  field,
+  fill,
+  pick,
+  row,
+  signIn,
+  synced,
+  tab,
+  test,
+  text,
+} from './support/index.js';
 
 const box = (page, planting) => field(page, `Stems, ${planting}`);
 const line = (page, variety) => byId(page, 'sheet-line').filter({ hasText: variety });
@@ -169,7 +183,7 @@ test('Given a phone, when a count is saved, then it is under Recorded; and a sco
   await signIn(page, admin, '/harvest');
   await box(page, 'A · Athena').fill('75');
   await save(page);
-  await page.getByRole('tab', { name: 'Recorded (1)' }).click();
+  await tab(page, 'Recorded (1)').click();
   await expect(row(page, 'Athena')).toContainText('75');
 
   const scout = await newTablet();

@@ -1,9 +1,8 @@
 import { plusDays } from '../valueobjects/index.js';
-import { button, byId, dialog, expect, field, fill, row, signIn, synced, test, text } from './support/index.js';
+import { button, byId, chip, dialog, expect, field, fill, row, signIn, synced, test, text } from './support/index.js';
 import { expectFigures, setUpSales, TO_SHIPPED } from './support/sales.js';
 
 const heading = (page) => byId(page, 'invoice-heading');
-const chip = (page, name) => page.getByRole('radio', { name });
 
 test('Check 8: an invoice of 1,000 on 30-day terms is overdue when unpaid after 31 days', async ({ page, admin }) => {
   const farm = await setUpSales(admin, { customer: { name: 'Nairobi Blooms', terms_days: 30 } });

@@ -1,5 +1,5 @@
 import { plusDays } from '../valueobjects/index.js';
-import { enterLine, tab } from './support/grading.js';
+import { enterLine } from './support/grading.js';
 import { grade, plant } from './support/growing.js';
 import {
   button,
@@ -13,6 +13,7 @@ import {
   row,
   signIn,
   synced,
+  tab,
   test,
   text,
 } from './support/index.js';

@@ -1,5 +1,5 @@
 import { enterLine } from './support/grading.js';
-import { button, byId, dialog, expect, row, signIn, synced, test } from './support/index.js';
+import { button, byId, choice, dialog, expect, row, signIn, synced, test } from './support/index.js';
 
 const LINES = 200;
 
@@ -16,7 +16,7 @@ test('Given no network, when 200 lines are graded, reloaded and closed, then a s
   await context.setOffline(true);
 
   // 1 to 5 bunches of ten, forty times over: 6,000 stems, of which the even lines make 2,400 of 60 cm.
-  await page.getByRole('radio', { name: 'Rhodos', exact: true }).click();
+  await choice(page, 'Rhodos').click();
   for (let line = 0; line < LINES; line += 1) {
     const bunches = (line % 5) + 1;
     await enterLine(page, bunches, bunches % 2 ? '50 cm' : '60 cm');

@@ -1,8 +1,6 @@
 import { formatDay, plusDays } from '../valueobjects/index.js';
 import { plant } from './support/growing.js';
-import { button, byId, dialog, expect, fill, pick, row, signIn, synced, test, text } from './support/index.js';
-
-const choice = (scope, name) => scope.getByRole('radio', { name, exact: true });
+import { button, byId, choice, dialog, expect, fill, pick, row, signIn, synced, test, text } from './support/index.js';
 
 test('Check 2: 1,000 plants at 0.5 stems a week in budding forecast 500 stems a week, offline too', async ({
   page,

@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { isoWeek, plusDays } from '../valueobjects/index.js';
 import { grade, plant } from './support/growing.js';
-import { button, byId, expect, pick, row, signIn, test, text } from './support/index.js';
-
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+import { button, byId, choice, expect, pick, row, signIn, test, text } from './support/index.js';
 
 async function downloadCsv(page) {
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);
@@ -34,7 +32,7 @@ test('Hidden loss: 10,000 cut, 8,100 graded and 900 rejected show 90% grade-out 
   await row(page, 'Harvested, graded and rejected').click();
   await expect(text(page, /These figures are from \d\d\/\d\d\/\d{4} \d\d:\d\d/)).toBeVisible();
   await expect(byId(page, 'figure:Ungraded')).toHaveText('Ungraded1,000');
-  await choose(page, 'Last month');
+  await choice(page, 'Last month').click();
   await expect(text(page, 'This report needs a connection.')).toBeVisible();
 });
 
@@ -42,7 +40,7 @@ test('Export: odd variety names stay intact text in the CSV and the PDF', async 
   const names = ['Rosé, "Mũthoni"', '=1+1', '<b>Dawn</b>'];
   for (const name of names) await plant(admin, 'A', name);
   await signIn(page, admin, '/reports/production');
-  await choose(page, 'Today');
+  await choice(page, 'Today').click();
   await expect(byId(page, 'figure:Forecast')).toHaveText('Forecast1,500');
 
   const csv = await downloadCsv(page);
@@ -96,7 +94,7 @@ test('Given rejects of two weeks, when they are analysed, then reasons, varietie
   ]);
   await expect(byId(page, 'chart')).toContainText('All the rest');
   await expect(row(page, isoWeek(date))).toContainText('400');
-  await choose(page, 'By variety');
+  await choice(page, 'By variety').click();
   await expect(row(page, 'Athena')).toHaveText('Athena60060%');
   await pick(page, 'Variety', 'Rhodos');
   await expect(byId(page, 'top-reason')).toHaveText(['Too open400 · 100%']);
@@ -117,7 +115,7 @@ test('Charts: no data gives a hint, and weeks of zeros or a single week give a c
 
   await grade(admin, idle.variety_id, { rejects: { Botrytis: 1 } });
   await page.goto('/rejects');
-  await choose(page, 'This week');
+  await choice(page, 'This week').click();
   await expect(byId(page, 'top-reason')).toHaveCount(1);
   await expectDrawnChart(page);
 });

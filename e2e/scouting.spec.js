@@ -1,10 +1,23 @@
-import { button, byId, dialog, expect, field, fill, pick, row, signIn, synced, test, text } from './support/index.js';
+import {
+  button,
+  byId,
+  choice,
+  dialog,
+  expect,
+  field,
+  fill,
+  pick,
+  row,
+  signIn,
+  synced,
+  test,
+  text,
+} from './support/index.js';
 
 // Playwright cannot make an upload fail once it has passed through a service worker.
 test.use({ serviceWorkers: 'block' });
 
 const addBlock = (admin, name) => admin.create('blocks', { farm_id: admin.farm.id, name });
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const photoOf = (page) => page.getByRole('img', { name: 'Photo', exact: true });
 
 async function pickFile(page, title, file) {
@@ -37,7 +50,7 @@ test('Check 10: Given airplane mode, when an observation is added, then it is pe
   await button(page, 'Add observation').click();
   await pick(page, 'Block', 'A1');
   await fill(page, { 'Pest or disease': 'Thrips', Count: '1,200' });
-  await choose(page, '3 Heavy');
+  await choice(page, '3 Heavy').click();
   await button(page, 'Save').click();
   await expect(byId(page, 'bed:A1')).toContainText(/A13Thrips.*Open alert.*Pending/);
   expect(await admin.list('scout-observations')).toEqual([]);
@@ -64,10 +77,10 @@ test('Given two alerts, when one is resolved and the other pest is seen milder, 
 
   await byId(page, 'bed:A2').click();
   await button(page, 'Add observation').click();
-  await choose(page, 'Spider mite');
+  await choice(page, 'Spider mite').click();
   await button(page, 'Save').click();
   await expect(text(page, 'Fill this in.')).toBeVisible();
-  await choose(page, '0 Clean');
+  await choice(page, '0 Clean').click();
   await button(page, 'Save').click();
   await expect(row(page, 'Spider mite')).toHaveText([/Severity 0/, /Severity 3/]);
   await expect(row(page, 'Open alert')).toHaveCount(0);
@@ -94,7 +107,7 @@ test('Given a failing upload, when a photo is saved, then it stays pending and l
 
   await button(page, 'Add observation').click();
   await fill(page, { 'Pest or disease': 'Downy mildew' });
-  await choose(page, '2 Moderate');
+  await choice(page, '2 Moderate').click();
   await pickFile(page, 'Take photo', await largePicture(page));
   await expect(photoOf(page)).toBeVisible();
   await button(page, 'Save').click();
@@ -121,7 +134,7 @@ test('Given a file that is no image, when it is chosen, then it is refused and t
   await signIn(page, await admin.invite('scout'), `/scouting/bed?block_id=${block.id}`);
   await button(page, 'Add observation').click();
   await fill(page, { 'Pest or disease': 'Aphids' });
-  await choose(page, '1 Trace');
+  await choice(page, '1 Trace').click();
 
   await pickFile(page, 'Choose photo', await largePicture(page));
   await button(page, 'Remove photo').click();

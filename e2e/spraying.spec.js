@@ -1,6 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import { formatDay, plusDays } from '../valueobjects/index.js';
-import { button, byId, dialog, expect, field, fill, pick, row, signIn, synced, test, text } from './support/index.js';
+import {
+  button,
+  byId,
+  dialog,
+  expect,
+  field,
+  fill,
+  pick,
+  row,
+  signIn,
+  synced,
+  tab,
+  test,
+  text,
+} from './support/index.js';
 
 /** Block A1 and a product with `stock` litres in store. `schedule()` plans 2 ml/L in 1,000 L of it. */
 async function sprayFarm(admin, stock, product = {}) {
@@ -209,9 +223,9 @@ test('Given a harvest inside a pre-harvest interval, when Compliance is opened, 
   await expect(row(page, 'Abamectin')).toContainText('abamectin 18 g/LLake farmA112L123');
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);
   expect(await readFile(await download.path(), 'utf8')).toMatch(/Abamectin.*A1"?,1,2,/);
-  await page.getByRole('tab', { name: 'Violations (1)' }).click();
+  await tab(page, 'Violations (1)').click();
   await expect(row(page, 'Abamectin')).toContainText('420');
-  await page.getByRole('tab', { name: 'Running intervals (1)' }).click();
+  await tab(page, 'Running intervals (1)').click();
   await row(page, /A1.*No entry until.*No harvest through/).click();
   await expect(text(page, 'Nobody has scouted this block yet.')).toBeVisible();
 });

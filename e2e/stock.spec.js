@@ -1,8 +1,21 @@
 import { formatDay, plusDays } from '../valueobjects/index.js';
-import { button, byId, dialog, expect, field, fill, pick, row, signIn, synced, test, text } from './support/index.js';
+import {
+  button,
+  byId,
+  chip,
+  dialog,
+  expect,
+  field,
+  fill,
+  pick,
+  row,
+  signIn,
+  synced,
+  tab,
+  test,
+  text,
+} from './support/index.js';
 import { expectFigures, setUpSales, TO_SHIPPED } from './support/sales.js';
-
-const chip = (page, name) => page.getByRole('radio', { name });
 
 test('Perishing: three days of grading, a shipment, a discard and a short shipment leave 8,800', async ({
   page,
@@ -89,7 +102,7 @@ test('Given stock, requests and an open session, then search, filters and the gr
   await fill(page, { Search: 'rho 60' });
   await expectFigures(page, { 'On hand': '300' });
   await fill(page, { Search: '' });
-  await page.getByRole('tab', { name: 'Variety × grade' }).click();
+  await tab(page, 'Variety × grade').click();
   await button(page, 'Rhodos 70 cm, 0 available').click();
   await expect(text(page, 'Nothing has come in or gone out yet.')).toBeVisible();
   await expect(row(page, 'Aalsmeer Flowers')).toContainText('40');

@@ -1,5 +1,18 @@
-import { tab } from './support/grading.js';
-import { button, byId, dialog, expect, field, fill, pick, row, signIn, synced, test, text } from './support/index.js';
+import {
+  button,
+  byId,
+  dialog,
+  expect,
+  field,
+  fill,
+  pick,
+  row,
+  signIn,
+  synced,
+  tab,
+  test,
+  text,
+} from './support/index.js';
 
 const inStore = (page) => byId(page, 'figure:In store');
 const status = (page) => byId(page, 'detail:Status');

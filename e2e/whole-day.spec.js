@@ -1,7 +1,8 @@
-import { closeSession, enterLine, tab, variety } from './support/grading.js';
+import { closeSession, enterLine } from './support/grading.js';
 import {
   button,
   byId,
+  choice,
   dialog,
   expect,
   field,
@@ -11,6 +12,7 @@ import {
   pick,
   row,
   synced,
+  tab,
   test,
   text,
 } from './support/index.js';
@@ -59,14 +61,14 @@ async function followFirstSteps(page) {
 }
 
 async function gradeAndClose(page) {
-  await variety(page, 'Rhodos').click();
+  await choice(page, 'Rhodos').click();
   await enterLine(page, 70, '50 cm');
   await enterLine(page, 35, '60 cm');
-  await variety(page, 'Athena').click();
+  await choice(page, 'Athena').click();
   await enterLine(page, 75, '40 cm');
   await tab(page, 'Rejects').click();
   await enterLine(page, 80, 'Bent neck');
-  await variety(page, 'Rhodos').click();
+  await choice(page, 'Rhodos').click();
   await enterLine(page, 120, 'Botrytis');
   await expect(byId(page, 'day:left')).toHaveText('50');
   await closeSession(page);

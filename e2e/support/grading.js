@@ -1,9 +1,5 @@
 import { button, dialog } from './ui.js';
 
-export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-
-export const variety = (page, name) => page.getByRole('radio', { name, exact: true });
-
 export async function closeSession(page) {
   await button(page, 'Close session').click();
   await button(dialog(page), 'Close session').click();

@@ -3,6 +3,10 @@ import { expect } from '@playwright/test';
 // Screens under the one in front stay in the page, hidden. Role queries pass over them; text queries must be told to.
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const tab = (scope, name) => scope.getByRole('tab', { name, exact: true });
+export const choice = (scope, name) => scope.getByRole('radio', { name, exact: true });
+/** A filter, whatever count follows its name. */
+export const chip = (scope, name) => scope.getByRole('radio', { name });
 export const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
 export const byId = (scope, testId) => scope.getByTestId(testId).filter({ visible: true });
@@ -17,7 +21,7 @@ export async function fill(scope, values) {
 /** Chooses in a picker. `scope` narrows the search for the picker itself, for instance to one line. */
 export async function pick(page, label, option, scope = page) {
   await scope.getByRole('combobox', { name: label, exact: true }).click();
-  await page.getByRole('radio', { name: option, exact: true }).last().click();
+  await choice(page, option).last().click();
 }
 
 /** Waits until the queue is empty and the tablet has heard from the server. */
