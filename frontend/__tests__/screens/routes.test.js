@@ -1,11 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { StyleSheet } from 'react-native';
+import { BackHandler, StyleSheet } from 'react-native';
 import { REPORTS } from '../../../valueobjects/index.js';
+import { Dialog } from '../../components';
 import { engine } from '../../hooks/engine';
 import { isForVisitors } from '../../utils/modules';
 import { SETUP_LISTS } from '../../utils/setupLists';
-import { APP, currentPath, open, PHONE, sampleFarmForFile, settled, signInAs, TABLET } from '../support/app';
+import { APP, currentPath, open, PHONE, press, sampleFarmForFile, settled, signInAs, TABLET } from '../support/app';
 
 const NO_SUCH_ID = '0193a000-0000-7000-8000-00000000dead';
 
@@ -93,6 +94,30 @@ beforeEach(() => ['error', 'warn'].forEach((level) => jest.spyOn(console, level)
 test.each(ROUTES.filter(forVisitors))('Given a visitor, when %s opens, then nothing fails or warns', (route) =>
   expectToShow(route, TABLET),
 );
+
+describe('Given the sample farm', () => {
+  beforeAll(() => signInAs('admin'));
+
+  test.each([
+    ['/grading/sessions', 'Open a session'],
+    ['/orders/:id', 'Airway bill and carrier'],
+    ['/plantings/:id', 'Change stage'],
+    ['/setup/users', 'Invite user'],
+    ['/spraying', 'Weather reading'],
+    ['/stock/:id', 'Correct stock'],
+    ['/stores/:id', 'Issue'],
+  ])("when %s opens its dialog %s, then nothing fails or warns, and Android's Back closes it", async (route, name) => {
+    const onBack = jest.spyOn(BackHandler, 'addEventListener');
+    const dialogs = () => screen.UNSAFE_queryAllByType(Dialog);
+    await open((await addressesOf(route))[0]);
+    await press(name);
+    await expectSound();
+    expect(dialogs()).toHaveLength(1);
+
+    await settled(onBack.mock.lastCall[1]);
+    expect(dialogs()).toHaveLength(0);
+  });
+});
 
 async function registerCompany() {
   const account = { email: 'new@example.com', password: 'long enough' };
