@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { confirm, toastSaved } from '../utils/feedback';
 import { useAttention } from './useAttention';
+import { useCan } from './useCan';
 import { useNames } from './useNames';
 import { useRecordState } from './useRecord';
-import { useCan } from './useRecordList';
 import { useWrites } from './useWrites';
 
 /** This tablet's refused attempts to record an application: the `last` one, and `forget()` for them all. */

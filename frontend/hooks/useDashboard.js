@@ -8,6 +8,7 @@ import {
   isDueSoon,
   monthEnd,
   monthStart,
+  needsReorder,
   sumOf,
   sumStems,
 } from '../../valueobjects/index.js';
@@ -47,7 +48,7 @@ export function useDashboard() {
   const harvests = useRecords('harvests').filter(ofToday);
   const sessions = useRecords('grading-sessions').filter(ofToday);
   const alerts = useRecords('scout-observations').filter(({ alert_open }) => alert_open);
-  const low = useRecords('items').filter((item) => item.low && !item.archived);
+  const low = useRecords('items').filter(needsReorder);
   const due = useRecords('orders').filter((order) => isDueSoon(order, today));
   const profit = useProfitCard(today);
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { weeklyYield } from '../../valueobjects/index.js';
+import { useCan } from './useCan';
 import { useRecordForm } from './useRecordForm';
-import { useCan } from './useRecordList';
 import { useFormInput } from './useTypedForm';
 
 /** The props of a `PlantingForm`, which adds a planting or edits the one with `id`. */

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { purchaseOrders, stillToReceive } from '../../valueobjects/index.js';
 import { confirm, toastSaved } from '../utils/feedback';
+import { useCan } from './useCan';
 import { useRecordState } from './useRecord';
 import { useRecordForm } from './useRecordForm';
-import { useCan } from './useRecordList';
 import { useWrites } from './useWrites';
 
 const PURCHASES = 'purchase-orders';

@@ -4,8 +4,8 @@ import { fieldsOf, isSame, monthStart, RESOURCES } from '../../valueobjects/inde
 import { confirmDelete, toastSaved } from '../utils/feedback';
 import { fromTyped, readForm, toTyped } from '../utils/formValues';
 import { useGoBack } from '../utils/navigation';
+import { useCan } from './useCan';
 import { useNames } from './useNames';
-import { useCan } from './useRecordList';
 import { useRecordState } from './useRecord';
 import { useSession } from './useSession';
 import { useToday } from './useToday';

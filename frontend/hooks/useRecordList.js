@@ -1,15 +1,9 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { canWrite, RESOURCES } from '../../valueobjects/index.js';
+import { RESOURCES } from '../../valueobjects/index.js';
 import { compareNames } from '../utils/words';
+import { useCan } from './useCan';
 import { useRecords } from './useRecords';
-import { useSession } from './useSession';
-
-/** `can(resource, verb?)`: whether the signed-in role may write it. */
-export function useCan() {
-  const { role } = useSession();
-  return (resource, verb) => canWrite(role, resource, verb);
-}
 
 function usualOrder({ title, date }) {
   if (title) return (a, b) => compareNames(a[title], b[title]);

@@ -4,9 +4,9 @@ import { fields as f, groupBy, nameKey, newestObservationFirst } from '../../val
 import { toastFailure, toastSaved } from '../utils/feedback';
 import { useGoBack } from '../utils/navigation';
 import { useBedIntervals } from './useBedIntervals';
+import { useCan } from './useCan';
 import { useNames } from './useNames';
 import { useRecordForm } from './useRecordForm';
-import { useCan } from './useRecordList';
 import { useRecords } from './useRecords';
 import { useWrites } from './useWrites';
 

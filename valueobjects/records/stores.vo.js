@@ -171,3 +171,6 @@ export function requireInputStock(changes, itemOf) {
   });
   if (shortfalls.length) throw new Refusal('insufficient_stock', 'There is not enough in the store.', { shortfalls });
 }
+
+/** An archived item may be low, but nobody is to buy more of it. */
+export const needsReorder = ({ low, archived }) => low && !archived;

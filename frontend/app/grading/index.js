@@ -12,13 +12,13 @@ import { OffColour, SessionAlerts } from '../../components/grading/SessionAlerts
 import { RejectsByReason, SessionGrid } from '../../components/grading/SessionGrid';
 import { SessionsButton } from '../../components/grading/SessionsButton';
 import { Workbench } from '../../components/grading/Workbench';
+import { useCan } from '../../hooks/useCan';
 import { useRefusedRows, useRowActions, useSessionActions } from '../../hooks/useGradingActions';
 import { useGradingChoices } from '../../hooks/useGradingChoices';
 import { useBunchSizeForm, useEntryForm } from '../../hooks/useGradingForms';
 import { useGradingSession } from '../../hooks/useGradingSession';
 import { useNames } from '../../hooks/useNames';
 import { useOwnLines } from '../../hooks/useOwnLines';
-import { useCan } from '../../hooks/useRecordList';
 import { useClosedSessionRows, useOpenSessionRows } from '../../hooks/useSessionRows';
 
 const CorrectEntry = ({ onClose, ...options }) => (

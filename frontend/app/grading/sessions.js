@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { compareText, formatDay, formatNumber, formatPercent } from '../../../valueobjects/index.js';
 import { FormDialog, List, Screen } from '../../components';
+import { useCan } from '../../hooks/useCan';
 import { useHistory } from '../../hooks/useHistory';
 import { useNames } from '../../hooks/useNames';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { useCan } from '../../hooks/useRecordList';
 
 const open = ({ id }) => router.push(`/grading/${id}`);
 

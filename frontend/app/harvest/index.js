@@ -18,9 +18,9 @@ import { DayEntries } from '../../components/harvest/DayEntries';
 import { HarvestDialog } from '../../components/harvest/HarvestDialog';
 import { SaveBar } from '../../components/harvest/SaveBar';
 import { Sheet } from '../../components/harvest/Sheet';
+import { useCan } from '../../hooks/useCan';
 import { useHarvestForm } from '../../hooks/useHarvestForm';
 import { useHarvestSheet } from '../../hooks/useHarvestSheet';
-import { useCan } from '../../hooks/useRecordList';
 import { useSyncState } from '../../hooks/useSyncState';
 
 const Correction = (props) => <HarvestDialog {...useHarvestForm(props)} />;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay, formatNumber, isYielding, weeklyYield } from '../../../valueobjects/index.js';
 import { AlertStrip, Chips, List, Screen } from '../../components';
+import { useCan } from '../../hooks/useCan';
 import { usePlantings } from '../../hooks/usePlantings';
-import { useCan } from '../../hooks/useRecordList';
 import { useSyncState } from '../../hooks/useSyncState';
 import { dotted, wordFor } from '../../utils/words';
 

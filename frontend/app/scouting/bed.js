@@ -5,9 +5,9 @@ import { List, Row, Screen, space, Tag } from '../../components';
 import { SeverityTag } from '../../components/scouting/Severity';
 import { IntervalTags } from '../../components/spraying/IntervalTags';
 import { useBedIntervals } from '../../hooks/useBedIntervals';
+import { useCan } from '../../hooks/useCan';
 import { useHistory } from '../../hooks/useHistory';
 import { useNames } from '../../hooks/useNames';
-import { useCan } from '../../hooks/useRecordList';
 import { dotted } from '../../utils/words';
 
 export default function BedObservations() {

@@ -4,8 +4,8 @@ import { formatDay } from '../../../valueobjects/index.js';
 import { Button, Card, Column, Empty, ListRow, Loading, Screen, Split, Text } from '../../components';
 import { BedGrid } from '../../components/scouting/BedGrid';
 import { SeverityTag } from '../../components/scouting/Severity';
+import { useCan } from '../../hooks/useCan';
 import { useNames } from '../../hooks/useNames';
-import { useCan } from '../../hooks/useRecordList';
 import { useResolveAlert, useScouting } from '../../hooks/useScouting';
 import { useSyncState } from '../../hooks/useSyncState';
 

@@ -16,9 +16,9 @@ import {
   Text,
 } from '../../components';
 import { MonthCalendar } from '../../components/spraying/MonthCalendar';
+import { useCan } from '../../hooks/useCan';
 import { useNames } from '../../hooks/useNames';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { useCan } from '../../hooks/useRecordList';
 import { useSprayCalendar } from '../../hooks/useSprayCalendar';
 import { wordFor } from '../../utils/words';
 

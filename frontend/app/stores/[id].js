@@ -17,8 +17,8 @@ import {
   Text,
 } from '../../components';
 import { Movements } from '../../components/stores/Movements';
+import { useCan } from '../../hooks/useCan';
 import { useAdjustForm, useAwaitedPurchases, useIssueForm, useItem } from '../../hooks/useItem';
-import { useCan } from '../../hooks/useRecordList';
 import { useSession } from '../../hooks/useSession';
 import { quantityText, signedQuantityText } from '../../utils/quantities';
 import { labelFor, wordFor } from '../../utils/words';

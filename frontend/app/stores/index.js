@@ -1,19 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { needsReorder } from '../../../valueobjects/index.js';
 import { Chips, List } from '../../components';
 import { StoresScreen } from '../../components/stores/StoresScreen';
 import { useRecordList } from '../../hooks/useRecordList';
 import { quantityText } from '../../utils/quantities';
 import { wordFor } from '../../utils/words';
 
-const isLow = ({ low, archived }) => low && !archived;
-
 export default function Stores() {
   const { t } = useTranslation();
   const items = useRecordList('items', '/stores');
   const [filter, setFilter] = useState(useLocalSearchParams().filter === 'low' ? 'low' : 'all');
-  const low = items.records.filter(isLow);
+  const low = items.records.filter(needsReorder);
   const options = [
     { value: 'all', label: t('All'), count: items.records.length },
     { value: 'low', label: t('Low stock'), count: low.length },
@@ -23,7 +22,7 @@ export default function Stores() {
     subtitle: `${t(wordFor(item.category))} · ${t('Reorder at {{quantity}}', { quantity: quantityText(item.reorder_point, item) })}`,
     keywords: item.active_ingredient,
     value: quantityText(item.stock, item),
-    ...(isLow(item) && { status: 'low' }),
+    ...(needsReorder(item) && { status: 'low' }),
   });
   return (
     <StoresScreen path="/stores">

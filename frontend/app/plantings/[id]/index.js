@@ -21,11 +21,11 @@ import { StageTimeline } from '../../../components/plantings/StageTimeline';
 import { YieldCard } from '../../../components/plantings/YieldCard';
 import { IntervalTags } from '../../../components/spraying/IntervalTags';
 import { useBedIntervals } from '../../../hooks/useBedIntervals';
+import { useCan } from '../../../hooks/useCan';
 import { useHarvestForm } from '../../../hooks/useHarvestForm';
 import { useNames } from '../../../hooks/useNames';
 import { usePlantingYield } from '../../../hooks/usePlantingYield';
 import { useRecordState } from '../../../hooks/useRecord';
-import { useCan } from '../../../hooks/useRecordList';
 import { useSession } from '../../../hooks/useSession';
 import { stagesOpenTo, useStageForm } from '../../../hooks/useStageForm';
 

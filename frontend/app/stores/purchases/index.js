@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { formatDay, purchaseOrders } from '../../../../valueobjects/index.js';
 import { Chips, List, Screen } from '../../../components';
 import { StoresScreen } from '../../../components/stores/StoresScreen';
+import { useCan } from '../../../hooks/useCan';
 import { useHistory } from '../../../hooks/useHistory';
 import { useAwaitedPurchases } from '../../../hooks/useItem';
 import { useMoney } from '../../../hooks/useMoney';
 import { useNames } from '../../../hooks/useNames';
-import { useCan } from '../../../hooks/useRecordList';
 import { wordFor } from '../../../utils/words';
 
 function PurchaseList({ addPath, ...list }) {
