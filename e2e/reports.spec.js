@@ -119,3 +119,16 @@ test('Charts: no data gives a hint, and weeks of zeros or a single week give a c
   await expect(byId(page, 'top-reason')).toHaveCount(1);
   await expectDrawnChart(page);
 });
+
+test('Given a phone, when a wide report is scrolled sideways, then each row keeps its name in sight', async ({
+  page,
+  admin,
+}) => {
+  await admin.create('items', { name: 'Urea', unit: 'kg' });
+  await page.setViewportSize({ width: 390, height: 844 });
+  await signIn(page, admin, '/reports/inventory');
+  await text(page, /^Closing stock$/).scrollIntoViewIfNeeded();
+
+  await expect(text(page, /^Closing stock$/)).toBeInViewport();
+  await expect(text(page, 'Urea')).toBeInViewport({ ratio: 1 });
+});

@@ -110,7 +110,7 @@ export default function FinanceScreen() {
     { value: 'pnl', label: t('Profit and loss') },
   ];
   return (
-    <Screen title={t('Finance')} scroll={tab === 'pnl'} narrow>
+    <Screen title={t('Finance')} scroll={tab === 'pnl'}>
       <Tabs options={tabs} value={tab} onChange={setTab} />
       <View month={month} filters={<MonthInput label={t('Month')} value={month} onChange={setMonth} />} />
     </Screen>

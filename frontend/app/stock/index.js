@@ -51,7 +51,7 @@ function StockList({ cells, countButton }) {
   return (
     <>
       <StockFigures figures={totals} />
-      <Grid min={300}>
+      <Grid min={240}>
         <SearchBox value={query} onChange={setQuery} />
         <Tabs options={views} value={view} onChange={setView} />
         {countButton}

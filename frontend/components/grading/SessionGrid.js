@@ -22,13 +22,13 @@ export function SessionGrid({ rows: { graded, rejected }, alsoShown = [], names,
   const lines = [...new Set([...graded.keys(), ...rejected.keys(), ...alsoShown])]
     .map((id) => ({ id, variety: names.nameOf('varieties', id), ...lineOf(graded.get(id), rejected.get(id)) }))
     .sort((a, b) => compareNames(a.variety, b.variety));
-  const figure = (key, title, more) => ({ key, title, numeric: true, width: 68, ...more });
+  const figure = (key, title, more) => ({ key, title, numeric: true, width: 62, ...more });
   const columns = [
-    { key: 'variety', title: t('Variety'), width: 150 },
+    { key: 'variety', title: t('Variety'), width: 146 },
     ...names.optionsOf('grades', Object.keys(totals)).map(({ value, label }) => figure(value, label)),
-    figure('graded', t('Graded'), { width: 80, tone: () => 'main' }),
-    figure('rejected', t('Rejected'), { width: 84 }),
-    figure('reject_pct', t('Reject %'), { width: 80, format: formatPercent }),
+    figure('graded', t('Graded'), { width: 76, tone: () => 'main' }),
+    figure('rejected', t('Rejected'), { width: 80 }),
+    figure('reject_pct', t('Reject %'), { width: 76, format: formatPercent }),
   ];
   return (
     <Card flush title={t('Stems by variety and length')}>

@@ -10,7 +10,8 @@ const HALF_GAP = space.md / 2;
 /** Large icon buttons for `modules`. `main` ones are filled, and share their row out among themselves. */
 export function ModuleButtons({ modules, main, onOpen }) {
   const { t } = useTranslation();
-  const { phone, wide } = useLayout();
+  const { phone, wide, height } = useLayout();
+  const roomy = !phone && height >= 780;
   const columns = phone ? 2 : wide && !main ? 6 : 4;
   return (
     <View style={styles.grid}>
@@ -19,7 +20,15 @@ export function ModuleButtons({ modules, main, onOpen }) {
           key={path}
           style={[styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` }, main && styles.grow]}
         >
-          <Tap label={t(title)} onPress={() => onOpen(path)} style={[styles.button, main ? styles.main : styles.other]}>
+          <Tap
+            label={t(title)}
+            onPress={() => onOpen(path)}
+            style={[
+              styles.button,
+              main ? styles.main : styles.other,
+              roomy && { minHeight: (main ? 128 : 92) * (wide ? 1 : 1.4) },
+            ]}
+          >
             <Icon name={icon} size={main ? 38 : 28} color={main ? colors.onStrong : colors.primary} />
             <Text variant={main ? 'title' : 'heading'} tone={main ? 'white' : 'main'} align="center">
               {t(title)}

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { AlertStrip, Figure, Grid, useLayout } from '..';
+import { AlertStrip, Figure, Grid } from '..';
 import { stemsText } from '../../utils/stock';
 
 /** The figures of one cell, or the totals of several. */
 export function StockFigures({ figures: { on_hand, allocated, available, short, requested } }) {
   const { t } = useTranslation();
-  const { phone } = useLayout();
   return (
-    <Grid min={phone ? 150 : 185}>
+    <Grid>
       <Figure label={t('On hand')} value={on_hand} tone={on_hand < 0 ? 'red' : 'main'} />
       <Figure label={t('Allocated')} value={allocated} />
       <Figure label={t('Available')} value={available} tone="green" />

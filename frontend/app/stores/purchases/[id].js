@@ -31,9 +31,10 @@ function ReceiveDialog({ order, onClose }) {
     </Text>
   );
   const ui = {
-    lines: { label: t('What arrived'), hint: t('Enter 0 for an item that did not come.'), locked: true, heading },
+    lines: { label: t('What arrived'), locked: true, heading },
   };
-  return <FormDialog {...{ form, ui, onClose }} title={t('Receive delivery')} submitTitle={t('Receive')} />;
+  const above = <Text tone="muted">{t('Enter 0 for an item that did not come.')}</Text>;
+  return <FormDialog {...{ form, ui, above, onClose }} title={t('Receive delivery')} submitTitle={t('Receive')} />;
 }
 
 function Contents({ order }) {
