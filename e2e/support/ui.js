@@ -21,7 +21,8 @@ export async function fill(scope, values) {
 /** Chooses in a picker. `scope` narrows the search for the picker itself, for instance to one line. */
 export async function pick(page, label, option, scope = page) {
   await scope.getByRole('combobox', { name: label, exact: true }).click();
-  await choice(page, option).last().click();
+  // The screen below can hold a choice of the same name, and is there before the picker's list is.
+  await choice(page, option).and(page.getByTestId('option')).last().click();
 }
 
 /** Waits until the queue is empty and the tablet has heard from the server. */

@@ -20,6 +20,7 @@ function Option({ label, note, chosen, multiple, onPress }) {
   return (
     <Tap
       role={multiple ? 'checkbox' : 'radio'}
+      testID="option"
       label={label}
       aria-checked={chosen}
       onPress={onPress}
