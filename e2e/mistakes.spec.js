@@ -1,5 +1,5 @@
-import { plusDays } from '../valueobjects/index.js';
-import { enterLine } from './support/grading.js';
+import { formatDay, plusDays } from '../valueobjects/index.js';
+import { closeSession, enterLine } from './support/grading.js';
 import { grade, plant } from './support/growing.js';
 import {
   button,
@@ -94,6 +94,7 @@ test("Given yesterday's half-typed sheet, when the app restarts, then it is back
   await fill(page, { 'Harvest date': date });
   await page.reload();
   await expect(box).toHaveValue('120');
+  await expect(text(page, `This sheet is for ${formatDay(date)}.`)).toBeVisible();
   await button(page, 'Save harvest').click();
   await expect.poll(() => admin.list('harvests')).toMatchObject([{ stems: 120, date }]);
   await page.reload();
@@ -284,4 +285,38 @@ test("Given two graders, when one taps Undo just after the other's line, then it
   await button(page, 'Undo').click();
   await expect(byId(page, 'day:graded')).toHaveText('200');
   await expect(button(page, 'Undo')).toHaveCount(0);
+});
+
+test('Given stems that an offline tablet has not heard of, when the truck must leave, then the order can go on', async ({
+  page,
+  context,
+  admin,
+}) => {
+  const farm = await setUpSales(admin);
+  const order = await farm.order([[300]]);
+  await signIn(page, await admin.invite('sales'), `/orders/${order.id}`);
+  await expect(button(page, 'Confirm and allocate')).toBeVisible();
+  await context.setOffline(true);
+  await expect(byId(page, 'offline')).toBeVisible();
+  await farm.grade({ '50 cm': 500 });
+  await button(page, 'Confirm and allocate').click();
+  await button(page, 'The stems are there: let the server check').click();
+  await expect(text(page, 'Do not promise these stems yet.')).toBeVisible();
+  await button(page, 'Mark packed').click();
+  await context.setOffline(false);
+  await expect(byId(page, 'step:packed:done')).toBeVisible();
+  expect(await farm.stock()).toMatchObject({ allocated: 300, available: 200 });
+});
+
+test("Given a session left open overnight, when it is closed, then the way on is to today's grading", async ({
+  page,
+  admin,
+}) => {
+  const { variety_id } = await plant(admin, 'A', 'Rhodos');
+  await grade(admin, variety_id, { date: plusDays(admin.today, -1), graded: 200 });
+  await signIn(page, await admin.invite('grader'));
+  await text(page, 'is still open').click();
+  await closeSession(page);
+  await button(page, "Today's grading").click();
+  await expect(page.getByRole('heading', { level: 1 })).toContainText(formatDay(admin.today));
 });

@@ -50,6 +50,7 @@ test('Given a farm with a block, when it is deleted, then that is refused in the
   await button(page, 'Delete').click();
   await button(dialog(page), 'Delete').click();
   await expect(page.getByRole('alert')).toContainText('cannot be deleted');
+  await expect(text(page, 'Archive it instead')).toBeVisible();
 
   await button(page, 'Archive').click();
   await expect(row(page, 'Lake farm')).toContainText('Archived');

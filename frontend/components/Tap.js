@@ -21,7 +21,11 @@ export function Tap({ label, role = 'button', style, repeats, onPress, ...props 
     <Pressable
       role={role}
       aria-label={label}
-      style={({ pressed }) => [{ minHeight: TARGET, minWidth: TARGET }, style, pressed && { opacity: 0.6 }]}
+      style={({ pressed }) => [
+        { minHeight: TARGET, minWidth: TARGET, userSelect: 'none' },
+        style,
+        pressed && { opacity: 0.6 },
+      ]}
       onPress={press}
       {...props}
     />

@@ -61,6 +61,7 @@ export function useGradingSession(id) {
     loading: named.loading,
     farms: id ? [] : farms,
     chooseFarm,
+    isPast: session?.date < today,
     leftOpen: leftOpenAmong(ofFarm, today).filter((one) => one.id !== session.id),
     /** The batch that follows a closed session, unless the tablet no longer knows that day's other batches. */
     nextBatch: ofDay.length ? firstOpenBatch(ofDay) : null,

@@ -44,7 +44,8 @@ export function useHarvestSheet() {
 
   function chooseDate(chosen) {
     if (!chosen) return;
-    setDate(chosen);
+    // Today is not pinned, so that a sheet left open overnight turns to the new day.
+    setDate(chosen === today ? null : chosen);
     setTyped((all) => Object.fromEntries(Object.entries(all).map(([id, line]) => [id, { ...line, day: chosen }])));
   }
 

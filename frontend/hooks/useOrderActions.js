@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm, confirmDelete, toastSaved } from '../utils/feedback';
 import { useGoBack } from '../utils/navigation';
 import { useAttention } from './useAttention';
+import { useOnline } from './useEngine';
 import { useWrites } from './useWrites';
 
 /** The next step's button stands where the last one's did, so a double tap would take two steps. */
@@ -17,6 +18,7 @@ export function useOrderActions(id) {
   const writes = useWrites();
   const goBack = useGoBack();
   const attention = useAttention('orders');
+  const online = useOnline();
   const [shortage, setShortage] = useState(null);
   const [moving, setMoving] = useState(false);
   const refused = attention.entries.filter(({ record_id }) => record_id === id);
@@ -28,8 +30,8 @@ export function useOrderActions(id) {
   }
 
   /** With `lines`, the order is first cut down to them. */
-  async function allocate(lines) {
-    const write = (action, input) => ({ resource: 'orders', id, action, input });
+  async function allocate(lines, checkStock) {
+    const write = (action, input) => ({ resource: 'orders', id, action, input, checkStock });
     try {
       const results = await move(writes.several([...(lines ? [write('update', { lines })] : []), write('confirm')]));
       setShortage(null);
@@ -59,6 +61,8 @@ export function useOrderActions(id) {
     shortage,
     moving,
     allocate,
+    // The stems may have been graded since this tablet last heard, and the truck does not wait for a signal.
+    allocateAnyway: online ? undefined : () => allocate(undefined, false),
     remove,
     dismissShortage: () => setShortage(null),
     pack: () => act('pack', t('Order packed.')),

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatDay } from '../../../valueobjects/index.js';
 import {
   AlertStrip,
   Button,
@@ -62,6 +63,13 @@ export default function Harvest() {
           <DateInput label={t('Harvest date')} value={sheet.date} max={sheet.today} onChange={sheet.setDate} />
         </View>
       </View>
+      {writable && sheet.date !== sheet.today && (
+        <AlertStrip
+          tone="amber"
+          text={t('This sheet is for {{day}}. Tap to change it to today.', { day: formatDay(sheet.date) })}
+          onPress={() => sheet.setDate(sheet.today)}
+        />
+      )}
       {day.incomplete && (
         <AlertStrip
           tone="amber"

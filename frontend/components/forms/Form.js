@@ -75,6 +75,9 @@ export function FormScreen({ form, title, ui, submitTitle, above, summary, remed
     <>
       <FormProblem form={form} ui={ui}>
         {remedy}
+        {form.refusal?.code === 'in_use' && form.toggleArchived && !form.record.archived && (
+          <Text tone="red">{t('Archive it instead: it is then no longer offered, and its records stay.')}</Text>
+        )}
       </FormProblem>
       {form.overtaken && (
         <AlertStrip

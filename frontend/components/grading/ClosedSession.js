@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { formatNumber, formatPercent } from '../../../valueobjects/index.js';
@@ -13,7 +14,7 @@ import { RejectsByReason, SessionGrid } from './SessionGrid';
 import { SessionsButton } from './SessionsButton';
 
 /** What a closed session came to. `rows` is from `useClosedSessionRows`. */
-export function ClosedSession({ session, day, nextBatch, actions, rows, names, can }) {
+export function ClosedSession({ session, day, nextBatch, isPast, actions, rows, names, can }) {
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerStyle={styles.stack}>
@@ -27,11 +28,13 @@ export function ClosedSession({ session, day, nextBatch, actions, rows, names, c
         )}
         {can('grading-sessions', 'create') && nextBatch && (
           <Button
+            kind={isPast ? 'secondary' : 'main'}
             icon="add"
             title={t('Open batch {{batch}}', { batch: nextBatch })}
             onPress={() => actions.openBatch(nextBatch)}
           />
         )}
+        {isPast && <Button icon="keypad" title={t("Today's grading")} onPress={() => router.dismissTo('/grading')} />}
       </Row>
       <Grid>
         <Figure label={t('Graded')} value={session.graded} />

@@ -3,8 +3,8 @@ import { Button, Dialog, Grid, RefusalStrip, Text } from '..';
 import { formatNumber, sumStems } from '../../../valueobjects/index.js';
 import { linesWithin } from '../../utils/orders';
 
-/** A refused allocation: every shortfall, and the offer to cut the order down to what there is. */
-export function ShortageDialog({ order, refusal, nameOf, onTake, onClose }) {
+/** A refused allocation: every shortfall, and the offer to cut the order down to what there is. `onInsist` is for offline. */
+export function ShortageDialog({ order, refusal, nameOf, onTake, onInsist, onClose }) {
   const { t } = useTranslation();
   const lines = linesWithin(order.lines, refusal.shortfalls);
   const offered = lines.length > 0;
@@ -28,6 +28,12 @@ export function ShortageDialog({ order, refusal, nameOf, onTake, onClose }) {
             )
           : t('None of these stems are available. Confirm it once more are graded, or edit the order.')}
       </Text>
+      {onInsist && (
+        <>
+          <Text>{t('Without a connection, the stock on this tablet may be out of date.')}</Text>
+          <Button kind="secondary" title={t('The stems are there: let the server check')} onPress={onInsist} />
+        </>
+      )}
     </Dialog>
   );
 }

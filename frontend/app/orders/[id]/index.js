@@ -125,6 +125,7 @@ export default function OrderRoute() {
           refusal={actions.shortage}
           nameOf={nameOf}
           onTake={actions.allocate}
+          onInsist={actions.allocateAnyway}
           onClose={actions.dismissShortage}
         />
       )}
