@@ -150,3 +150,21 @@ test('Given a file that is no image, when it is chosen, then it is refused and t
   await button(page, 'Save').click();
   await expect.poll(() => admin.list('scout-observations')).toMatchObject([{ photo_path: expect.any(String) }]);
 });
+
+test('Given a synced observation, when a newer one waits offline, then only the newer is pending', async ({
+  page,
+  context,
+  admin,
+}) => {
+  const block = await addBlock(admin, 'A1');
+  await admin.create('scout-observations', { block_id: block.id, pest: 'Aphids', severity: 1 });
+  await signIn(page, await admin.invite('scout'), `/scouting/bed?block_id=${block.id}`);
+  await button(page, 'Add observation').click();
+  await context.setOffline(true);
+  await fill(page, { 'Pest or disease': 'Thrips' });
+  await page.getByRole('radio', { name: '2 Moderate' }).click();
+  await button(page, 'Save').click();
+
+  await expect(row(page, 'Thrips')).toContainText('Pending');
+  await expect(row(page, 'Aphids')).not.toContainText('Pending');
+});

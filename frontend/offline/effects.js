@@ -48,7 +48,8 @@ function bedAlerts(layer, before, after) {
     seen.sort(newestObservationFirst).forEach((row, index) => {
       const flags = { alert_open: open.has(row.id), latest: index === 0 };
       if (flags.alert_open !== row.alert_open || flags.latest !== row.latest) {
-        layer.put('scout-observations', row.id, { ...row, ...flags });
+        // An observation that the server has is not pending just because a newer one is.
+        layer.put('scout-observations', row.id, { ...row, ...flags }, Boolean(row.pending));
       }
     });
   }

@@ -27,11 +27,11 @@ export class Layer {
 
   rows = (resource) => [...this.lookup(resource).values()];
 
-  /** Whatever a queued write has touched is marked `pending`. */
-  put(resource, id, row) {
+  /** Whatever a queued write has touched is marked `pending`, unless told otherwise. */
+  put(resource, id, row, pending = true) {
     // A new Map would cost too much on every tap, so readers tell a change by `version`.
     const rows = (this.laid[resource] ??= Object.assign(new Map(), { version: 0 }));
-    rows.set(id, row && { ...row, pending: true });
+    rows.set(id, row && { ...row, pending });
     rows.version += 1;
   }
 }
