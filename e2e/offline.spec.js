@@ -122,6 +122,17 @@ test('Given refused entries, when they are fixed, applied again or discarded, th
   expect((await admin.get(`/varieties/${athena.id}`)).colour).toBe('White');
 });
 
+test('Given the built app, when it is fetched with and without brotli, then both give the same script', async ({
+  server,
+}) => {
+  const [path] = /\/_expo[^"]+\.js/.exec(await (await fetch(server.url)).text());
+  const get = (encoding) => fetch(server.url + path, { headers: { 'Accept-Encoding': encoding } });
+  const [packed, plain] = [await get('br'), await get('identity')];
+  // Only what the build has packed has a known length. The limit catches a library that slips in whole.
+  expect(Number(packed.headers.get('Content-Length') ?? Infinity)).toBeLessThan(750_000);
+  expect((await packed.text()) === (await plain.text())).toBe(true);
+});
+
 test('Given a queue, when a new version is published, then the app takes it up and still sends the queue', async ({
   browser,
   server,

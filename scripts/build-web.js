@@ -6,6 +6,7 @@ import { existsSync, readdirSync, readFileSync, realpathSync, writeFileSync } fr
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { brotliCompressSync } from 'node:zlib';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const FRONTEND = join(ROOT, 'frontend');
@@ -44,6 +45,13 @@ export function exportApp(...options) {
   if (status !== 0) throw new Error('The app could not be built. The cause is printed above.');
 }
 
+function packBundles() {
+  const folder = join(DIST, '_expo/static/js/web');
+  for (const bundle of readdirSync(folder).map((name) => join(folder, name))) {
+    writeFileSync(`${bundle}.br`, brotliCompressSync(readFileSync(bundle)));
+  }
+}
+
 export async function buildWeb() {
   const inputs = hashOfInputs();
   const built = existsSync(STAMP);
@@ -51,6 +59,7 @@ export async function buildWeb() {
 
   console.log(`${built ? 'Rebuilding' : 'Building'} the web app. This takes about a minute.`);
   exportApp('--platform', 'web', '--output-dir', DIST);
+  packBundles();
   const { writeServiceWorker } = await import('./service-worker.js');
   await writeServiceWorker(DIST);
   writeFileSync(STAMP, inputs);
