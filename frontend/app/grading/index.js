@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { formatDay } from '../../../valueobjects/index.js';
@@ -29,6 +29,21 @@ const ChangeBunchSize = ({ choices, onClose }) => (
   <BunchSizeDialog form={useBunchSizeForm(choices, onClose)} onClose={onClose} />
 );
 
+const SessionTabs = memo(function SessionTabs({ mayGrade, ...props }) {
+  const { t } = useTranslation();
+  const tabs = [
+    ...(mayGrade
+      ? [
+          { value: 'grade', label: t('Lengths') },
+          { value: 'rejects', label: t('Rejects') },
+        ]
+      : []),
+    { value: 'grid', label: t('Grid') },
+    { value: 'entries', label: t('Entries') },
+  ];
+  return <Tabs options={tabs} {...props} />;
+});
+
 function OpenSession({ session, day, actions }) {
   const { t } = useTranslation();
   const { phone, wide } = useLayout();
@@ -44,6 +59,7 @@ function OpenSession({ session, day, actions }) {
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
 
+  const changeBunchSize = useCallback(() => setDialog({ bunchSize: true }), []);
   const correct = useCallback((row) => setDialog({ row }), []);
   const turnIntoReject = useCallback(
     // A company that has renamed the reason chooses one.
@@ -58,20 +74,10 @@ function OpenSession({ session, day, actions }) {
     setTab('grade');
   }
 
-  const tabs = [
-    ...(mayGrade
-      ? [
-          { value: 'grade', label: t('Lengths') },
-          { value: 'rejects', label: t('Rejects') },
-        ]
-      : []),
-    { value: 'grid', label: t('Grid') },
-    { value: 'entries', label: t('Entries') },
-  ];
   return (
     <>
       <Row gap={space.sm}>
-        <Tabs options={tabs} value={tab} onChange={setTab} style={wide ? styles.tabs : styles.whole} />
+        <SessionTabs mayGrade={mayGrade} value={tab} onChange={setTab} style={wide ? styles.tabs : styles.whole} />
         <RunningLine day={day} style={styles.running} />
         <SessionsButton />
         {can('grading-sessions', 'close') && (
@@ -97,7 +103,7 @@ function OpenSession({ session, day, actions }) {
           onUndo={rowActions.undo}
           onOpen={correct}
           onReject={turnIntoReject}
-          onBunchSize={() => setDialog({ bunchSize: true })}
+          onBunchSize={changeBunchSize}
         />
       )}
       {tab === 'grid' && (

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../valueobjects/index.js';
@@ -63,6 +63,28 @@ function Display({ variety, number, bunchSize, problem, hint }) {
   );
 }
 
+const CountOptions = memo(function CountOptions({ bunchSize, loose, setLoose, onBunchSize, offColour, setOffColour }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap={space.sm}>
+      <Chips
+        wrap
+        label={t('Count in')}
+        value={loose}
+        onChange={setLoose}
+        options={[
+          { value: false, label: t('Bunches of {{size}}', { size: bunchSize }) },
+          { value: true, label: t('Loose stems') },
+        ]}
+      />
+      <IconButton icon="create-outline" label={t('Change bunch size')} onPress={onBunchSize} />
+      <View style={styles.colour}>
+        <Check label={t('Off colour')} value={offColour} onChange={setOffColour} />
+      </View>
+    </Row>
+  );
+});
+
 /**
  * One line in at most four taps: the variety if it changes, the number, and the tile that saves it.
  * @param {{ rejects: boolean, stems?: object, onAdd: (row: object) => Promise<unknown> }} props `stems` are the chosen
@@ -104,24 +126,7 @@ export function EntryPad({ rejects, variety, options, stems, bunchSize, loose, s
   return (
     <View style={[styles.pad, style]}>
       <Display variety={variety} number={Number(digits)} bunchSize={size} problem={problem} hint={hint} />
-      {!rejects && (
-        <Row gap={space.sm}>
-          <Chips
-            wrap
-            label={t('Count in')}
-            value={loose}
-            onChange={setLoose}
-            options={[
-              { value: false, label: t('Bunches of {{size}}', { size: bunchSize }) },
-              { value: true, label: t('Loose stems') },
-            ]}
-          />
-          <IconButton icon="create-outline" label={t('Change bunch size')} onPress={onBunchSize} />
-          <View style={styles.colour}>
-            <Check label={t('Off colour')} value={offColour} onChange={setOffColour} />
-          </View>
-        </Row>
-      )}
+      {!rejects && <CountOptions {...{ bunchSize, loose, setLoose, onBunchSize, offColour, setOffColour }} />}
       <View style={stacked ? styles.stacked : [styles.beside, phone ? styles.tight : styles.rest]}>
         <Keypad onKey={onKey} style={!stacked && styles.fill} />
         <Tiles

@@ -19,6 +19,8 @@ export const storage = {
         if (seal) store.put(seal.value, seal.key);
         for (const key of remove) store.delete(key);
         written = true;
+        // Left to itself it would not start until the page has drawn the tap and heard of each `put`.
+        store.transaction.commit();
       };
       if (seal) store.get(seal.key).onsuccess = ({ target }) => (target.result ?? null) === seal.was && change();
       else change();
