@@ -75,7 +75,9 @@ export default function PayRunScreen() {
           onPress={() => router.navigate(`/payroll/runs/${id}/edit`)}
         />
       )}
+      {/* A button of its own for each step, since Approve ignores taps until the server has answered. */}
       <Button
+        key={run.status}
         kind="green"
         title={draft ? t('Approve') : t('Mark as paid')}
         onPress={draft ? approve : () => setPaying(true)}
