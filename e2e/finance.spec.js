@@ -195,13 +195,13 @@ test('Given more employees than fit a page, when a pay run lacks days on the nex
   await fill(page, { 'Working days': 20 });
   await button(page, 'Fill empty days with the working days').click();
   await button(page, 'Next page').click();
-  await fill(byId(page, 'line:9'), { 'Days worked': '' });
+  await fill(byId(page, 'line:10'), { 'Days worked': '' });
   await button(page, 'Previous page').click();
   await fill(byId(page, 'line:0'), { 'Days worked': 10 });
   await button(page, 'Save').click();
-  await expect(byId(page, 'line:9').getByRole('alert')).toBeVisible();
+  await expect(byId(page, 'line:10').getByRole('alert')).toBeVisible();
 
-  await fill(byId(page, 'line:9'), { 'Days worked': 2 });
+  await fill(byId(page, 'line:10'), { 'Days worked': 2 });
   await button(page, 'Save').click();
   await expect(byId(page, 'detail:Net pay')).toContainText('KES 106,000.00');
 });
