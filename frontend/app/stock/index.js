@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertStrip, Button, Card, Chips, Empty, Grid, Screen, SearchBox, Tabs } from '../../components';
 import { AdjustmentDialog } from '../../components/stock/AdjustmentDialog';
@@ -17,6 +17,16 @@ import { stemsText, STOCK_FILTERS, stockTotals } from '../../utils/stock';
 function Correction({ onClose }) {
   const adjustment = useStockAdjustment({ kind: 'correction', onSaved: onClose });
   return <AdjustmentDialog kind="correction" adjustment={adjustment} onClose={onClose} />;
+}
+
+/** A letter shows at once, and the table follows without holding up the next one. */
+function StockSearch({ onSearch }) {
+  const [typed, setTyped] = useState('');
+  function type(text) {
+    setTyped(text);
+    startTransition(() => onSearch(text));
+  }
+  return <SearchBox value={typed} onChange={type} />;
 }
 
 function StockList({ cells, countButton }) {
@@ -52,7 +62,7 @@ function StockList({ cells, countButton }) {
     <>
       <StockFigures figures={totals} />
       <Grid min={240}>
-        <SearchBox value={query} onChange={setQuery} />
+        <StockSearch onSearch={setQuery} />
         <Tabs options={views} value={view} onChange={setView} />
         {countButton}
       </Grid>
