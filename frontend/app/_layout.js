@@ -1,7 +1,7 @@
 import { router, Stack, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AlertStrip, colors, space } from '../components';
-import { Footer } from '../components/shell/Footer';
+import { BottomBar } from '../components/shell/BottomBar';
 import { Gate } from '../components/shell/Gate';
 import { Header } from '../components/shell/Header';
 import { Providers } from '../components/shell/Providers';
@@ -58,7 +58,7 @@ function SignedInBar() {
           style={{ margin: space.sm }}
         />
       )}
-      <Footer sync={sync} onHome={() => router.dismissTo('/')} onSync={openSync} onSignOut={signOut} />
+      <BottomBar sync={sync} onHome={() => router.dismissTo('/')} onSync={openSync} onSignOut={signOut} />
     </>
   );
 }

@@ -26,7 +26,7 @@ function syncLook({ attention, pending, online, ready }, t) {
 }
 
 /** `sync.pending` and `sync.attention` are counts of queued writes. */
-export function Footer({ sync, onHome, onSync, onSignOut }) {
+export function BottomBar({ sync, onHome, onSync, onSignOut }) {
   const { t } = useTranslation();
   return (
     <SafeAreaView role="navigation" edges={['bottom', 'left', 'right']} style={styles.bar}>
