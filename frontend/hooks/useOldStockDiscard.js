@@ -1,13 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fields as f, gradedStockId, Refusal, RESOURCES, stockFigures, sumStems } from '../../valueobjects/index.js';
+import {
+  fields as f,
+  gradedStockId,
+  oldDiscardId,
+  Refusal,
+  RESOURCES,
+  stockFigures,
+  sumStems,
+} from '../../valueobjects/index.js';
 import { toast, toastSaved } from '../utils/feedback';
 import { cleanValue } from '../utils/formValues';
 import { useGoBack } from '../utils/navigation';
 import { STOCK_FILTERS } from '../utils/stock';
 import { useCan } from './useCan';
+import { useLookup } from './useLookup';
 import { useNames } from './useNames';
+import { useSession } from './useSession';
 import { useStockCells } from './useStock';
+import { useToday } from './useToday';
 import { useFormInput, useTypedForm } from './useTypedForm';
 import { useWrites } from './useWrites';
 
@@ -26,6 +37,17 @@ export function useOldStockDiscard() {
   // Once the discards are queued nothing is old any more, but the sheet must stay until they are answered.
   const [sentFrom, setSentFrom] = useState(null);
   const cells = sentFrom ?? liveCells;
+  const byId = new Map(cells.map((cell) => [cell.id, cell]));
+  const today = useToday();
+  const { max_age_days } = useSession().company;
+  const adjustments = useLookup('graded-adjustments');
+
+  function idFor(line) {
+    const cell = byId.get(gradedStockId(line));
+    const id = line.stems === cell.old ? oldDiscardId(cell, today, max_age_days) : undefined;
+    // If that record is here and the stems are too, a correction has brought them back.
+    return adjustments.has(id) ? undefined : id;
+  }
 
   async function send({ lines, reason: why }) {
     const discards = lines
@@ -33,6 +55,7 @@ export function useOldStockDiscard() {
       .map((line) => ({
         resource: 'graded-adjustments',
         action: 'create',
+        id: idFor(line),
         input: { ...line, kind: 'discard', stems: -line.stems, reason: why },
       }));
     if (discards.length === 0) throw new Refusal('invalid', 'Every line is 0, so there is nothing to discard.');
@@ -57,7 +80,6 @@ export function useOldStockDiscard() {
     },
   });
 
-  const byId = new Map(cells.map((cell) => [cell.id, cell]));
   const rows = useFormInput(form).lines.map((line) => {
     const cell = byId.get(gradedStockId(line));
     const stems = cleanValue(FIELDS.lines.fields.stems, line.stems) ?? 0;

@@ -163,6 +163,13 @@ export function movedStock(stock, change) {
 /** Whether stems that were graded on `date` are past the company's limit. */
 export const isOld = (date, today, maxAgeDays) => daysBetween(date, today) > maxAgeDays;
 
+const oldPart = (stock, today, maxAgeDays) => stock.by_age.filter(({ date }) => isOld(date, today, maxAgeDays));
+
 /** The stems on hand that are older than the company allows. */
-export const oldStems = (stock, today, maxAgeDays) =>
-  sumStems(stock.by_age.filter(({ date }) => isOld(date, today, maxAgeDays)));
+export const oldStems = (stock, today, maxAgeDays) => sumStems(oldPart(stock, today, maxAgeDays));
+
+/** The id for discarding all of those. They can go only once, so two tablets that do it offline make the same record. */
+export function oldDiscardId(stock, today, maxAgeDays) {
+  const old = oldPart(stock, today, maxAgeDays);
+  return uuidV5(`old/${old[0].date}/${sumStems(old)}`, stock.id);
+}
