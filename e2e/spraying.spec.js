@@ -220,7 +220,7 @@ test('Given a harvest inside a pre-harvest interval, when Compliance is opened, 
   await admin.create('harvests', { planting_id: planting.id, stems: 420 });
   await signIn(page, await admin.invite('spray'), '/compliance');
 
-  await expect(row(page, 'Abamectin')).toContainText('abamectin 18 g/LLake farmA112L123');
+  await expect(row(page, 'Abamectin')).toContainText('A12L1abamectin 18 g/L123Lake farm');
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);
   expect(await readFile(await download.path(), 'utf8')).toMatch(/Abamectin.*A1"?,1,2,/);
   await tab(page, 'Violations (1)').click();
