@@ -71,6 +71,7 @@ test('Given the mistakes that people make, when they are put right, then every f
   await enterLine(page, 4, '60 cm');
   await enterLine(page, 5, '60 cm');
   await expect(byId(page, 'tile:60 cm')).toHaveText('120');
+  await expect(byId(page, 'entry')).toHaveCount(3);
 
   await button(page, 'Undo').first().dblclick();
   await expect(byId(page, 'entry')).toHaveCount(2);

@@ -38,6 +38,9 @@ function GatedScreen({ children, ...props }) {
   );
 }
 
+const openHome = () => router.dismissTo('/');
+const openSync = () => router.navigate('/sync');
+
 function SignedInBar() {
   const { t } = useTranslation();
   const { notices, dismissNotice, ...sync } = useSyncState();
@@ -46,7 +49,6 @@ function SignedInBar() {
   useRoleNotice();
   // The sync screen lists the notices itself.
   const notice = usePathname().startsWith('/sync') ? null : notices[0];
-  const openSync = () => router.navigate('/sync');
   return (
     <>
       {notice && (
@@ -58,7 +60,7 @@ function SignedInBar() {
           style={{ margin: space.sm }}
         />
       )}
-      <BottomBar sync={sync} onHome={() => router.dismissTo('/')} onSync={openSync} onSignOut={signOut} />
+      <BottomBar sync={sync} onHome={openHome} onSync={openSync} onSignOut={signOut} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { isSecondTap } from '../utils/secondTap';
 import { TARGET } from './theme';
 
@@ -21,13 +21,14 @@ export function Tap({ label, role = 'button', style, repeats, onPress, ...props 
     <Pressable
       role={role}
       aria-label={label}
-      style={({ pressed }) => [
-        { minHeight: TARGET, minWidth: TARGET, userSelect: 'none' },
-        style,
-        pressed && { opacity: 0.6 },
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       onPress={press}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET, userSelect: 'none' },
+  pressed: { opacity: 0.6 },
+});

@@ -9,12 +9,16 @@ const REMEMBERED_LINES = 30;
  */
 export function useOwnLines(sessionId, entries) {
   const [made, remember] = useRemembered('own-lines');
+  // The line itself draws the screen again, once it is saved.
   const note = useCallback(
     (id) =>
-      remember((last) => ({
-        sessionId,
-        ids: [id, ...(last?.sessionId === sessionId ? last.ids : [])].slice(0, REMEMBERED_LINES),
-      })),
+      remember(
+        (last) => ({
+          sessionId,
+          ids: [id, ...(last?.sessionId === sessionId ? last.ids : [])].slice(0, REMEMBERED_LINES),
+        }),
+        { redraw: false },
+      ),
     [remember, sessionId],
   );
   const own = useMemo(() => {

@@ -29,9 +29,10 @@ export function useRemembered(name, initial) {
   }, [key]);
 
   const remember = useCallback(
-    (change) => {
+    (change, { redraw = true } = {}) => {
       const next = typeof change === 'function' ? change(choices.get(key)) : change;
-      show(key, next);
+      if (redraw) show(key, next);
+      else choices.set(key, next);
       AsyncStorage.setItem(key, JSON.stringify(next)).catch(carryOn);
     },
     [key],

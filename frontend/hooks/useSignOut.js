@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, toastFailure } from '../utils/feedback';
 import { useSession } from './useSession';
@@ -10,7 +11,7 @@ export function useSignOut() {
   const { online, pending, attention } = useSyncState();
   const unsent = attention > 0 || (!online && pending > 0);
 
-  return async () => {
+  return useCallback(async () => {
     const message = [
       online
         ? t('The next person can then sign in on this tablet.')
@@ -19,5 +20,5 @@ export function useSignOut() {
     ];
     const question = { title: t('Sign out?'), message: message.filter(Boolean).join(' '), action: t('Sign out') };
     if (await confirm({ ...question, danger: !online })) await signOut().catch(toastFailure);
-  };
+  }, [t, signOut, online, unsent]);
 }

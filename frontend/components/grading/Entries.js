@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../valueobjects/index.js';
@@ -54,7 +54,12 @@ const Entry = memo(function Entry({ row, nameOf, onOpen, onUndo, onReject }) {
 });
 
 /** The last few lines, each one tap from being undone or corrected. */
-export function LastEntries({ entries, style, ...props }) {
+export function LastEntries({ entries, ...props }) {
+  // The figures are drawn first, and this list straight after.
+  return <EntryCard entries={useDeferredValue(entries)} {...props} />;
+}
+
+const EntryCard = memo(function EntryCard({ entries, style, ...props }) {
   const { t } = useTranslation();
   return (
     <Card flush title={t('Last entries')} style={style}>
@@ -66,7 +71,7 @@ export function LastEntries({ entries, style, ...props }) {
       </ScrollView>
     </Card>
   );
-}
+});
 
 /** Every line of a session, searchable by variety, length, reason or number. */
 export function AllEntries({ entries, nameOf, onOpen, onReject }) {

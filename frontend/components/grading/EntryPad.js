@@ -14,7 +14,10 @@ import { Tiles } from './Tiles';
 
 const FOUR_REASONS_ABREAST = 1240;
 
-/** The digits typed so far. `take` hands them over once, so that a double tap on a tile saves one line. */
+/**
+ * The digits typed so far. `take` hands them over once, so that a double tap on a tile saves one line. They stay on
+ * show until the line is `saved`, so that the tap is drawn once.
+ */
 function useDigits(onKeyed) {
   const typed = useRef('');
   const [digits, show] = useState('');
@@ -28,8 +31,8 @@ function useDigits(onKeyed) {
   );
   const take = useCallback(() => {
     const taken = typed.current;
-    set('');
-    return { number: Number(taken), giveBack: () => set(typed.current || taken) };
+    typed.current = '';
+    return { number: Number(taken), saved: () => show(typed.current), giveBack: () => set(typed.current || taken) };
   }, [set]);
   return { digits, onKey, take };
 }
@@ -102,12 +105,12 @@ export function EntryPad({ rejects, variety, options, stems, bunchSize, loose, s
   const save = useCallback(
     async (tileId) => {
       if (!varietyId) return setProblem(t('Choose the variety first.'));
-      const { number, giveBack } = take();
+      const { number, saved, giveBack } = take();
       if (!number) return setProblem(t('Type the number first.'));
       const line = rejects ? { reason_id: tileId } : { grade_id: tileId, bunch_size: size, colour_ok: !offColour };
       setProblem(null);
       setOffColour(false);
-      return onAdd({ variety_id: varietyId, stems: number * (size ?? 1), ...line }).catch((error) => {
+      return onAdd({ variety_id: varietyId, stems: number * (size ?? 1), ...line }).then(saved, (error) => {
         giveBack();
         setOffColour(offColour);
         setProblem(failureText(error));

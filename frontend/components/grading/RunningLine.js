@@ -1,8 +1,22 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { valueText } from '../../utils/columns';
 import { Text } from '../Text';
 import { space, surface } from '../theme';
+
+const DayFigure = memo(function DayFigure({ label, value, tone, crowded, testID }) {
+  return (
+    <View style={styles.figure}>
+      <Text variant="small" tone="muted" numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      <Text testID={testID} variant={crowded ? 'label' : 'title'} tone={tone} style={styles.number}>
+        {valueText(value)}
+      </Text>
+    </View>
+  );
+});
 
 /** The day so far. More graded than cut is no error: yesterday's stems are often graded today. */
 export function RunningLine({ day: { harvested, graded, rejected, left }, style }) {
@@ -17,14 +31,7 @@ export function RunningLine({ day: { harvested, graded, rejected, left }, style 
   return (
     <View role="group" aria-label={t('The day so far')} style={[styles.line, style]}>
       {figures.map(([key, label, value, tone]) => (
-        <View key={key} style={styles.figure}>
-          <Text variant="small" tone="muted" numberOfLines={1} style={styles.label}>
-            {label}
-          </Text>
-          <Text testID={`day:${key}`} variant={crowded ? 'label' : 'title'} tone={tone} style={styles.number}>
-            {valueText(value)}
-          </Text>
-        </View>
+        <DayFigure key={key} testID={`day:${key}`} {...{ label, value, tone, crowded }} />
       ))}
     </View>
   );

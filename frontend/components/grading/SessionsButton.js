@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../Button';
 
-export function SessionsButton() {
+export const SessionsButton = memo(function SessionsButton() {
   const { t } = useTranslation();
   return (
     <IconButton
@@ -11,4 +12,4 @@ export function SessionsButton() {
       onPress={() => router.navigate('/grading/sessions')}
     />
   );
-}
+});

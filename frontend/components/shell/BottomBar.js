@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -6,7 +7,7 @@ import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { colors, space, tones, useLayout } from '../theme';
 
-function Item({ icon, title, tone = 'main', onPress, testID }) {
+const Item = memo(function Item({ icon, title, tone = 'main', onPress, testID }) {
   const { phone } = useLayout();
   return (
     <Tap onPress={onPress} testID={testID} style={[styles.item, !phone && styles.beside]}>
@@ -16,7 +17,7 @@ function Item({ icon, title, tone = 'main', onPress, testID }) {
       </Text>
     </Tap>
   );
-}
+});
 
 function syncLook({ attention, pending, online, ready }, t) {
   if (attention) return { icon: 'alert-circle', tone: 'red', title: t('{{number}} to fix', { number: attention }) };
