@@ -127,6 +127,7 @@ test('Given a phone, when a wide report is scrolled sideways, then each row keep
   await admin.create('items', { name: 'Urea', unit: 'kg' });
   await page.setViewportSize({ width: 390, height: 844 });
   await signIn(page, admin, '/reports/inventory');
+  await expect(text(page, 'Swipe sideways for more columns')).toBeVisible();
   await text(page, /^Closing stock$/).scrollIntoViewIfNeeded();
 
   await expect(text(page, /^Closing stock$/)).toBeInViewport();

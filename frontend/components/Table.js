@@ -58,15 +58,23 @@ export function Table({ columns, rows, totals, onRowPress, empty, pageSize = 50,
   // A new table paints its first rows at once, and the rest while the screen already answers.
   const drawn = useDeferredValue(pageSize, SCREENFUL);
   const { pin, onScroll } = usePinning();
+  const [room, setRoom] = useState(0);
   if (rows.length === 0) return <Empty hint={empty ?? t('Nothing to show yet.')} />;
 
   const paged = rows.slice(page.first, page.end);
   const shown = paged.slice(0, drawn);
   const sized = columns.map((column) => withWidth(column, totals ? [...paged, totals] : paged));
   const pinOf = (index, ground) => index === 0 && [styles.first, pin, ground];
+  // A column can end exactly at the edge, and then nothing shows that more follow.
+  const overflows = room > 0 && sized.reduce((sum, { width }) => sum + width, 0) > room + space.lg;
   const Line = onRowPress ? Tap : View;
   return (
-    <View testID={testID}>
+    <View testID={testID} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      {overflows && (
+        <Text variant="small" tone="muted" align="right" style={[styles.blue, styles.hint]}>
+          {t('Swipe sideways for more columns')} ›
+        </Text>
+      )}
       <Animated.ScrollView
         horizontal
         bounces={false}
@@ -122,6 +130,7 @@ export function Table({ columns, rows, totals, onRowPress, empty, pageSize = 50,
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET },
+  hint: { paddingHorizontal: space.lg, paddingTop: space.xs },
   head: { minHeight: 40 },
   blue: { backgroundColor: colors.primarySoft },
   zebra: { backgroundColor: colors.zebra },
