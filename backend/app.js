@@ -19,14 +19,11 @@ const CONTENT_SECURITY = {
 // Without the query, where a careless caller might put a token.
 morgan.token('path', ({ originalUrl }) => originalUrl.split('?')[0]);
 
-export function createApp({ webDir, corsOrigins, quiet }) {
+export function createApp({ webDir, corsOrigins }) {
   const app = express();
   app.set('etag', false);
   // Every tablet polls every five seconds, so only what was turned down is logged.
-  if (!quiet)
-    app.use(
-      morgan(':date[iso] :method :path :status :response-time ms', { skip: (_req, res) => res.statusCode < 400 }),
-    );
+  app.use(morgan(':date[iso] :method :path :status :response-time ms', { skip: (_req, res) => res.statusCode < 400 }));
   app.disable('x-powered-by');
   // Most of helmet's headers are for pages, which a sync's answer can never be, and would triple the size of an idle poll.
   const pageHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } });
