@@ -48,8 +48,7 @@ export const labelFor = (name) => LABELS[name] ?? sentenceCase(name.replace(/_id
 /** A status or other choice in words: `part_paid` is "Part paid". */
 export const wordFor = (value, fieldName) => VALUES[fieldName]?.[value] ?? sentenceCase(value);
 
-/** Orders names as people do: B2 before B10, whatever the case. */
-export const compareNames = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;
+export { compareNames } from '../../valueobjects/index.js';
 
 /** The parts of a subtitle, without those that are empty: `Kenya · KES`. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

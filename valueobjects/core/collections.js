@@ -16,3 +16,6 @@ export const nameKey = (name) => name.toLowerCase().replace(/\s+/g, ' ');
 
 /** Deep equality for records and their parts, whose keys always come in one order. */
 export const isSame = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+/** Orders names as people do: B2 before B10, whatever the case. */
+export const compareNames = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;

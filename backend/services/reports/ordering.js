@@ -1,7 +1,7 @@
-const collator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+import { compareNames } from '../../../valueobjects/index.js';
 
-/** Orders rows by some text columns as people expect: Block 2 before Block 10, whatever the letter case. */
+/** Orders rows by some text columns as the app's lists do. */
 export const byColumns =
   (...columns) =>
   (a, b) =>
-    columns.reduce((order, column) => order || collator.compare(a[column] ?? '', b[column] ?? ''), 0);
+    columns.reduce((order, column) => order || compareNames(a[column] ?? '', b[column] ?? ''), 0);
